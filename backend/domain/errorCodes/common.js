@@ -1,0 +1,15 @@
+export const commonErrorCodes = {
+  invalidInput: 'invalid-argument',
+  unauthenticated: 'unauthenticated',
+  deviceNotRegistered: 'unauthenticated',
+  accountClosed: 'unauthenticated',
+  permissionDenied: 'permission-denied',
+  notFound: 'not-found',
+  rateLimited: 'resource-exhausted',
+  requestIdReused: 'already-exists',
+  invalidProof: 'permission-denied',
+  methodNotAllowed: 'permission-denied',
+  methodLocked: 'resource-exhausted',
+  wrongPin: 'permission-denied',
+  tooManyAttempts: 'resource-exhausted',
+};

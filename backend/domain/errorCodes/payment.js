@@ -1,0 +1,18 @@
+export const paymentErrorCodes = {
+  unsupportedCode: 'invalid-argument',
+  schemeNotPayable: 'failed-precondition',
+  amountNotNumeric: 'invalid-argument',
+  amountNotInteger: 'invalid-argument',
+  amountNegative: 'invalid-argument',
+  amountTooSmall: 'invalid-argument',
+  amountTooLarge: 'invalid-argument',
+  amountMismatch: 'failed-precondition',
+  totalMismatch: 'failed-precondition',
+  walletNotOwned: 'permission-denied',
+  walletFrozen: 'failed-precondition',
+  sameWallet: 'failed-precondition',
+  insufficientBalance: 'failed-precondition',
+  payeeNotFound: 'not-found',
+  payeeClosed: 'failed-precondition',
+  pointArchived: 'failed-precondition',
+};
