@@ -15,7 +15,7 @@ export function hashParams(params) {
   return bytesToHex(sha256(utf8ToBytes(json)));
 }
 
-/** Returns the bytes that a device key signs to authorise one request. */
-export function createProofMessage({ action, clientRequestId, params }) {
-  return utf8ToBytes(['tich-proof-1', action, clientRequestId, hashParams(params)].join('\n'));
+/** Returns the bytes that a device key signs, with ECDSA over SHA-256, to authorise one request. */
+export function createProofMessage({ action, clientRequestId, paramsHash }) {
+  return utf8ToBytes(['tich-proof-1', action, clientRequestId, paramsHash].join('\n'));
 }

@@ -9,7 +9,11 @@ export function removeAccents(text) {
 
 /** Splits `text` into lower-case words without accents, for searching and comparing. */
 export function splitSearchWords(text) {
-  return removeAccents(text).toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  return (
+    removeAccents(text)
+      .toLowerCase()
+      .match(/[a-z0-9]+/g) ?? []
+  );
 }
 
 export function maskAccountNumber(accountNumber) {

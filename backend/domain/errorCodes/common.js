@@ -1,5 +1,6 @@
 export const commonErrorCodes = {
   invalidInput: 'invalid-argument',
+  inputTooLarge: 'invalid-argument',
   unauthenticated: 'unauthenticated',
   deviceNotRegistered: 'unauthenticated',
   accountClosed: 'unauthenticated',

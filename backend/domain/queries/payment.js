@@ -1,3 +1,6 @@
+/** One phone wallet, one business wallet, and one per card. */
+export const MAX_WALLET_COUNT = 20;
+
 export const ownedWalletsQuery = {
   collection: 'wallets',
   where: { ownerId: ['ownerId', '=='] },

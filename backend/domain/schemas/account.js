@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { createHexSchema, createRequiredTextSchema, fullNameSchema, languageSchema, phoneSchema, pinSchema } from './common.js';
+import {
+  createHexSchema,
+  createRequiredTextSchema,
+  fullNameSchema,
+  languageSchema,
+  phoneSchema,
+  pinSchema,
+} from './common.js';
 
 const REPEATED_DIGIT = /^(\d)\1+$/;
 

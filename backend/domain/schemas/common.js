@@ -33,7 +33,12 @@ export const phoneSchema = z
 export function createTextSchema(maxLength) {
   return z
     .string('required')
-    .overwrite((text) => text.normalize('NFC').replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim())
+    .overwrite((text) =>
+      text
+        .normalize('NFC')
+        .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+        .trim(),
+    )
     .max(maxLength, 'tooLong');
 }
 
@@ -54,3 +59,5 @@ export const pointFieldsSchema = z.object({
   lat: z.number('invalidLocation').min(-90, 'invalidLocation').max(90, 'invalidLocation'),
   lng: z.number('invalidLocation').min(-180, 'invalidLocation').max(180, 'invalidLocation'),
 });
+
+export const clientRequestIdSchema = idSchema.min(16).max(64);

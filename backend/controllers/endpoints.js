@@ -1,0 +1,25 @@
+import { accountController } from './accountController.js';
+import { bankingController } from './bankingController.js';
+import { biometricController } from './biometricController.js';
+import { cardController } from './cardController.js';
+import { identificationController } from './identificationController.js';
+import { merchantController } from './merchantController.js';
+import { nearbyController } from './nearbyController.js';
+import { paymentController } from './paymentController.js';
+import { profileController } from './profileController.js';
+import { requestController } from './requestController.js';
+import { statementController } from './statementController.js';
+
+export const endpoints = {
+  ...accountController,
+  ...bankingController,
+  ...biometricController,
+  ...cardController,
+  ...identificationController,
+  ...merchantController,
+  ...nearbyController,
+  ...paymentController,
+  ...profileController,
+  ...requestController,
+  ...statementController,
+};

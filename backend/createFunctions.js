@@ -1,0 +1,27 @@
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { endpoints } from './controllers/endpoints.js';
+import { handleCall } from './middleware/callProtocol.js';
+
+const REGION = 'asia-southeast1';
+
+const FACTORY_BY_KIND = {
+  callable: (context, options, endpoint) =>
+    onCall(options, (call) => handleCall(context, endpoint, call)),
+  webhook: (context, options, endpoint) =>
+    onRequest(options, (request, response) => endpoint.handle(context, request, response)),
+  job: (context, options, endpoint) =>
+    onSchedule({ ...options, schedule: endpoint.schedule, timeZone: 'Asia/Ho_Chi_Minh' }, () =>
+      endpoint.handle(context),
+    ),
+};
+
+/** Returns one Cloud Function per endpoint, by name. */
+export function createFunctions(context, sharedOptions = {}) {
+  return Object.fromEntries(
+    Object.entries(endpoints).map(([name, endpoint]) => {
+      const options = { region: REGION, ...sharedOptions, ...endpoint.options };
+      return [name, FACTORY_BY_KIND[endpoint.kind](context, options, { ...endpoint, name })];
+    }),
+  );
+}

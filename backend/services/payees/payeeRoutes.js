@@ -1,0 +1,46 @@
+import { AppError } from '@tich/domain/errors';
+import { parseQrPayload } from '@tich/domain/qr/parseQrPayload';
+import { identifyVirtualAccount } from '../virtualAccounts.js';
+import { pointRoute } from './pointRoute.js';
+import { walletRoute } from './walletRoute.js';
+
+/**
+ * One route per kind of payee. An `address` is `{ kind, id, code, payload }`, where `code` is the
+ * parsed `payload` if the target is a code.
+ *
+ * - `getReadPaths(address)` lists the documents that `resolve` reads first.
+ * - `prepare(context, address)`, optional, asks the bank outside any transaction.
+ * - `resolve(context, reader, address, prepared)` returns the payee or throws an AppError:
+ *   `{ kind, name, detail, category, feeKind, fixedAmount, note, … }`. The app sees every field
+ *   except `recipient`, which is for `settle`.
+ * - `settle(context, transaction, payment)` moves the money and returns the payer's transaction.
+ * - `complete(context, answer)`, optional, calls the bank after a pending payment is committed.
+ */
+export const ROUTE_BY_KIND = {
+  wallet: walletRoute,
+  point: pointRoute,
+};
+
+function locateCode(context, payload) {
+  const code = parseQrPayload(payload);
+  if (code.type !== 'payment') {
+    throw new AppError('unsupportedCode', `payload must be a payment code, received ${code.type}`);
+  }
+  const outsideKind = code.currency === 'VND' ? 'bank' : 'foreign';
+  return { kind: outsideKind, ...identifyVirtualAccount(context, code), code, payload };
+}
+
+/** Returns the `route` and `address` of a payment's target, without reading anything. */
+export function locatePayee(context, target) {
+  const address =
+    target.type === 'code'
+      ? locateCode(context, target.payload)
+      : { kind: target.type, id: target[`${target.type}Id`] };
+  const route = ROUTE_BY_KIND[address.kind];
+  if (!route) {
+    throw new AppError('schemeNotPayable', `no route pays the kind ${address.kind}`, {
+      scheme: address.code?.scheme,
+    });
+  }
+  return { route, address };
+}

@@ -1,0 +1,12 @@
+import { arrayRemove, arrayUnion } from '../store/documents.js';
+
+// Functions and rules both check `users/{uid}.roles`, so a revocation holds at once. The app
+// watches that document and calls `renewSession` to get a granted role into its token.
+
+export function grantRole(writer, userId, role) {
+  return writer.update(`users/${userId}`, { roles: arrayUnion(role) });
+}
+
+export function revokeRole(writer, userId, role) {
+  return writer.update(`users/${userId}`, { roles: arrayRemove(role) });
+}

@@ -1,0 +1,19 @@
+import { AppError } from '@tich/domain/errors';
+import { computeKeyedHash } from '../utils/keyedHash.js';
+
+/** The document that maps an E.164 number to `{ userId }`. Deleting it frees the number. */
+export function getPhoneNumberPath(context, phone) {
+  return `phoneNumbers/${computeKeyedHash(context, 'phone', phone).toString('hex')}`;
+}
+
+/** Returns the registered user with this E.164 number, or null. */
+export async function findUserByPhone(context, reader, phone) {
+  const entry = await reader.get(getPhoneNumberPath(context, phone));
+  return entry && reader.get(`users/${entry.userId}`);
+}
+
+export async function getUserByPhone(context, reader, phone) {
+  const user = await findUserByPhone(context, reader, phone);
+  if (!user) throw new AppError('notFound', 'phone must belong to a registered user');
+  return user;
+}

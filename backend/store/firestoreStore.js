@@ -1,0 +1,56 @@
+import { convertSnapshot } from './documents.js';
+import { createReader } from './reader.js';
+import { runTransactionAttempt } from './transaction.js';
+import { createWriter } from './writer.js';
+
+const MAX_TRANSACTION_ATTEMPT_COUNT = 8;
+
+function createDirectReader(firestore, read) {
+  return createReader(firestore, {
+    getDocument: async (path) => convertSnapshot(await read(firestore.doc(path))),
+    runQuery: read,
+  });
+}
+
+/** Firestore behind string paths, Dates and declared queries. */
+export function createFirestoreStore(firestore) {
+  return {
+    ...createDirectReader(firestore, (target) => target.get()),
+    ...createWriter(firestore, async (write) => {
+      await write(firestore.batch()).commit();
+    }),
+
+    async getAll(paths) {
+      if (paths.length === 0) return [];
+      const snapshots = await firestore.getAll(...paths.map((path) => firestore.doc(path)));
+      return snapshots.map(convertSnapshot);
+    },
+
+    /** Returns a reader that sees the database as it is now, for up to an hour, and locks nothing. */
+    async openSnapshot() {
+      const { readTime } = await firestore.collection('wallets').limit(1).get();
+      const readAtSnapshot = (target) =>
+        firestore.runTransaction((transaction) => transaction.get(target), {
+          readOnly: true,
+          readTime,
+        });
+      return createDirectReader(firestore, readAtSnapshot);
+    },
+
+    /** Commits the writes that `addWrites(writer)` makes, atomically and without reading. */
+    async writeBatch(addWrites) {
+      const batch = firestore.batch();
+      addWrites(createWriter(firestore, (write) => write(batch)));
+      await batch.commit();
+    },
+
+    /** Runs `work(transaction)` serialisably. Under contention it runs again: no side effects. */
+    runTransaction: (work) =>
+      firestore.runTransaction(
+        (transaction) => runTransactionAttempt(firestore, transaction, work),
+        {
+          maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT,
+        },
+      ),
+  };
+}

@@ -1,0 +1,43 @@
+import DataLoader from 'dataloader';
+import { convertSnapshot } from './documents.js';
+import { createReader } from './reader.js';
+import { createWriter } from './writer.js';
+
+/**
+ * Runs one attempt of `work` in `firestoreTransaction`.
+ *
+ * Reads that start in the same tick share one round trip, and each document is read once. Writes
+ * are buffered until `work` ends, so services may read after another has written. A read returns
+ * the state before the transaction, never a buffered write.
+ */
+export async function runTransactionAttempt(firestore, firestoreTransaction, work) {
+  const writes = [];
+  const loader = new DataLoader(async (paths) => {
+    const references = paths.map((path) => firestore.doc(path));
+    return (await firestoreTransaction.getAll(...references)).map(convertSnapshot);
+  });
+
+  const result = await work({
+    ...createReader(firestore, {
+      getDocument: (path) => loader.load(path),
+      runQuery: (query) => firestoreTransaction.get(query),
+    }),
+    ...createWriter(firestore, (write) => {
+      writes.push(write);
+    }),
+
+    /** Runs `step`. If it throws, its writes are discarded and earlier ones are kept. */
+    async runWithSavepoint(step) {
+      const writeCount = writes.length;
+      try {
+        return await step();
+      } catch (error) {
+        writes.length = writeCount;
+        throw error;
+      }
+    },
+  });
+
+  for (const write of writes) write(firestoreTransaction);
+  return result;
+}
