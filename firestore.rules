@@ -1,0 +1,67 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied, so other collections are the server's alone.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // A token outlives a revocation by up to an hour, so the user's document decides.
+    function getCaller() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isActiveUser() {
+      return request.auth != null
+        && getCaller().status == 'active'
+        && request.auth.token.get('deviceId', '') in getCaller().devices;
+    }
+
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId && isActiveUser();
+    }
+
+    function hasRole(role) {
+      return isActiveUser()
+        && role in request.auth.token.get('roles', [])
+        && role in getCaller().roles;
+    }
+
+    function isPaged() {
+      return request.query.limit <= 500;
+    }
+
+    function changesOnly(fieldNames) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.trim().size() > 0 && value.size() <= maxLength;
+    }
+
+    function hasValidPointFields(point) {
+      return isText(point.name, 80)
+        && isText(point.address, 200)
+        && point.lat is number && point.lat >= -90 && point.lat <= 90
+        && point.lng is number && point.lng >= -180 && point.lng <= 180
+        && point.geohash is string && point.geohash.matches('[0-9b-hjkmnp-z]{10}')
+        && point.searchTokens is list && point.searchTokens.size() <= 80
+        && point.searchTokens.join('').matches('[a-z0-9]{0,960}');
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      allow update: if isUser(userId)
+        && changesOnly(['fullName', 'language'])
+        && isText(request.resource.data.fullName, 80)
+        && request.resource.data.language in ['vi', 'en'];
+    }
+
+    match /wallets/{walletId} {
+      allow get: if isUser(resource.data.ownerId);
+      allow list: if isUser(resource.data.ownerId) && isPaged();
+    }
+
+    match /transactions/{transactionId} {
+      allow get: if isUser(resource.data.ownerId);
+      allow list: if isUser(resource.data.ownerId) && isPaged();
+    }
+  }
+}
