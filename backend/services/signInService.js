@@ -1,24 +1,11 @@
 import { AppError } from '@tich/domain/errors';
-import { createId } from '../utils/ids.js';
 import { addDevice } from './deviceService.js';
 import { consumeOneTimeCode } from './oneTimeCodeService.js';
 import { hashPin, verifyPin, writePinHash } from './pinService.js';
-import { getPhoneNumberPath } from './userDirectory.js';
+import { getOrAssignUserId } from './userDirectory.js';
 
 async function createSession({ auth }, { id, roles }, deviceId) {
   return { deviceId, token: await auth.createCustomToken(id, { deviceId, roles }) };
-}
-
-/** A uid is random and never derived from the number, so a recycled number inherits nothing. */
-function getOrAssignUserId(context, phone) {
-  const path = getPhoneNumberPath(context, phone);
-  return context.store.runTransaction(async (transaction) => {
-    const entry = await transaction.get(path);
-    if (entry) return entry.userId;
-    const userId = createId();
-    transaction.create(path, { userId });
-    return userId;
-  });
 }
 
 async function getOpenAccount(reader, userId) {
@@ -32,7 +19,9 @@ async function getOpenAccount(reader, userId) {
 /** Returns a token that proves the phone number. It names no device, so it reads nothing. */
 export async function verifyCode(context, { phone, code }) {
   await consumeOneTimeCode(context, { phone, code });
-  const userId = await getOrAssignUserId(context, phone);
+  const userId = await context.store.runTransaction((transaction) =>
+    getOrAssignUserId(context, transaction, phone),
+  );
   const claims = { verifiedPhone: phone, verifiedAtMs: context.clock.now().getTime() };
   const [token, user] = await Promise.all([
     context.auth.createCustomToken(userId, claims),
