@@ -1,0 +1,28 @@
+// Runs a command against emulators of its own: node dev/withEmulators.js COMMAND [ARGUMENT…]
+import { rm } from 'node:fs/promises';
+import { execa } from 'execa';
+import { checkJava, prepareStateDirectory, startEmulators } from './stack/emulators.js';
+import { createTemporaryStack } from './stack/ports.js';
+import { runProgram } from './stack/processes.js';
+import { createStackEnvironment } from './stack/stack.js';
+
+await runProgram(async () => {
+  const [command, ...args] = process.argv.slice(2);
+  await checkJava();
+  const stack = await createTemporaryStack();
+  await prepareStateDirectory(stack);
+  const emulators = startEmulators(stack);
+  await emulators.ready;
+
+  const { exitCode = 1 } = await execa(command, args, {
+    env: createStackEnvironment(stack),
+    stdio: 'inherit',
+    preferLocal: true,
+    reject: false,
+  });
+
+  await emulators.stop();
+  if (exitCode === 0) await rm(stack.stateDirectory, { recursive: true });
+  else console.error(`The emulators' logs are in ${stack.stateDirectory}`);
+  return exitCode;
+});
