@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../constants/theme.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+export function Chip({ label, icon, isSelected, hasMenu = false, onPress, ...touchableProps }) {
+  const color = isSelected ? 'onDark' : 'primary';
+  // Browsers announce a toggle button from aria-pressed, and phones from accessibilityState.
+  const toggleProps = { 'aria-pressed': isSelected, accessibilityState: { selected: isSelected } };
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      style={styles.target}
+      {...(!hasMenu && toggleProps)}
+      {...touchableProps}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        {hasMenu && <Icon name="chevron-down" size={16} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    maxWidth: 256,
+    justifyContent: 'center',
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: 34,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1, fontSize: 12 },
+});

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { typography } from '../constants/theme.js';
+import { AppText } from './AppText.js';
+
+// The mean advance of Montserrat Bold over a grouped number, rounded up, in em.
+const CHARACTER_WIDTH_EM = 0.62;
+
+/** A large figure that shrinks to stay on one line. */
+export function FittedText({ variant = 'amount', align = 'center', children, ...textProps }) {
+  const [width, setWidth] = useState(0);
+  const fittingSize = (width || Infinity) / (String(children).length * CHARACTER_WIDTH_EM);
+  const fontSize = Math.min(typography[variant].fontSize, Math.floor(fittingSize));
+  return (
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <AppText
+        variant={variant}
+        align={align}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={{ fontSize }}
+        {...textProps}
+      >
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignSelf: 'stretch' },
+});

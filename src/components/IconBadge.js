@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, tones } from '../constants/theme.js';
+import { Icon } from './Icon.js';
+
+export function IconBadge({ icon, tone = 'primary', size = 42 }) {
+  const { foreground, background } = tones[tone];
+  return (
+    <View style={[styles.badge, { width: size, height: size, backgroundColor: background }]}>
+      <Icon name={icon} size={Math.round(size * 0.53)} style={{ color: foreground }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+});

@@ -1,0 +1,7 @@
+import { use } from 'react';
+import { ToastContext } from '../context/ToastContext.js';
+
+/** Returns `{ showToast(message, { tone, icon }), showError(error) }`. */
+export function useToast() {
+  return use(ToastContext);
+}
