@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { modelName, osName } from 'expo-device';
+import * as localAuthentication from 'expo-local-authentication';
+import * as secureStore from 'expo-secure-store';
+import { getReactNativePersistence } from 'firebase/auth';
+import { App } from './App.js';
+import { createConnectivityAdapter } from './src/adapters/connectivityAdapter.js';
+import { createDeviceKeyAdapter } from './src/adapters/deviceKeyAdapter.js';
+import { feedbackAdapter } from './src/adapters/feedbackAdapter.js';
+import { locationAdapter } from './src/adapters/locationAdapter.js';
+import { scannerAdapter } from './src/adapters/scannerAdapter.js';
+import { sharingAdapter } from './src/adapters/sharingAdapter.js';
+import { loadConfig } from './src/config/loadConfig.js';
+import { initializeFirebase } from './src/services/firebase.js';
+
+const config = loadConfig();
+initializeFirebase(config, getReactNativePersistence(AsyncStorage));
+
+const adapters = {
+  connectivity: createConnectivityAdapter(config),
+  deviceKey: createDeviceKeyAdapter({ secureStore, localAuthentication }),
+  deviceName: modelName ?? osName,
+  feedback: feedbackAdapter,
+  location: locationAdapter,
+  scanner: scannerAdapter,
+  sharing: sharingAdapter,
+};
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useLanguage } from '../hooks/useLanguage.js';
+import { useSessionProfile } from '../hooks/useSessionProfile.js';
+import { SessionContext } from './SessionContext.js';
+
+/** Provides `useSession`. Until the profile is loaded, it renders `renderFallback(profileQuery)`. */
+export function SessionProvider({ claims, renderFallback, children }) {
+  const profile = useSessionProfile(claims);
+  const user = profile.data?.status === 'active' ? profile.data : null;
+
+  const { changeLanguage } = useLanguage();
+  const applyLanguage = useEffectEvent((language) => changeLanguage(language));
+  useEffect(() => {
+    if (user?.language) applyLanguage(user.language);
+  }, [user?.language]);
+
+  const session = useMemo(
+    () =>
+      user && {
+        user,
+        deviceId: claims.deviceId,
+        roles: user.roles.filter((role) => claims.roles.includes(role)),
+      },
+    [user, claims],
+  );
+  return session ? (
+    <SessionContext value={session}>{children}</SessionContext>
+  ) : (
+    renderFallback(profile)
+  );
+}
