@@ -63,5 +63,10 @@ service cloud.firestore {
       allow get: if isUser(resource.data.ownerId);
       allow list: if isUser(resource.data.ownerId) && isPaged();
     }
+
+    match /biometricTemplates/{templateId} {
+      allow get: if isUser(resource.data.userId);
+      allow list: if isUser(resource.data.userId) && isPaged();
+    }
   }
 }

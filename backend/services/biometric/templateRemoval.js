@@ -1,0 +1,17 @@
+import { getTemplatePath } from './templateDirectory.js';
+import { listSecrets } from './templateSecrets.js';
+
+/**
+ * Deletes the templates of `subjectId`, of one `modality` if it is given, with every key. Without
+ * its key, the ciphertext on a card is unreadable.
+ */
+export async function destroyTemplates(transaction, { subjectId, modality }) {
+  for (const secret of await listSecrets(transaction, { subjectId, modality })) {
+    transaction.delete(secret.path);
+    if (!secret.isPending) transaction.delete(getTemplatePath(subjectId, secret.modality));
+  }
+}
+
+export function removeCardTemplates(transaction, cardId) {
+  return destroyTemplates(transaction, { subjectId: cardId });
+}
