@@ -45,7 +45,7 @@ function ListCell({ items, index, getSectionTitle, children }) {
  */
 export function PagedList({
   query,
-  items = query.items,
+  items = query.data,
   renderItem,
   getKey = getItemId,
   getSectionTitle = getNoTitle,

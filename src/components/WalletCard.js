@@ -33,8 +33,11 @@ export function WalletCard({ wallet, isBalanceHidden = false, style }) {
       </View>
       <View style={styles.row}>
         <AppText variant="caption" color="onDark">
-          {maskAccountNumber(wallet.id)}
+          {maskAccountNumber(wallet.cardLast4 ?? wallet.id)}
         </AppText>
+        {wallet.cardStatus === 'blocked' && (
+          <StatusPill tone="error" icon="lock-outline" label={t('wallet.cardBlocked')} />
+        )}
         {wallet.status === 'frozen' && <StatusPill icon="snowflake" label={t('wallet.frozen')} />}
       </View>
     </GradientCard>
