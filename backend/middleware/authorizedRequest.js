@@ -27,7 +27,8 @@ import { parseInput } from './validation.js';
  * - `execute(context, transaction, request)` returns an answer, and its writes are kept. Or it
  *   throws an AppError, which discards them and refuses the request. `request.identity` is what
  *   the proof established, and `request.path` is the request's record.
- * - `complete(context, answer)` runs after the commit, for repeats too, and returns the answer.
+ * - `complete(context, answer, request)` runs after the commit, for repeats too, and returns the
+ *   answer to send.
  */
 export function defineRequest(definition) {
   const { schema, authMethods = PHONE_AUTH_METHODS, complete } = definition;
@@ -47,7 +48,7 @@ export function defineRequest(definition) {
     async handle(context, data, action) {
       requireSignIn(context);
       const envelope = parseInput(envelopeSchema, data);
-      const answer = await answerRequest(context, definition, {
+      const request = {
         ...envelope,
         action,
         authMethod: envelope.authProof.method,
@@ -55,8 +56,9 @@ export function defineRequest(definition) {
         paramsHash: hashParams(data.params),
         path: getRequestPath(context.caller.uid, envelope.clientRequestId),
         scope: definition.getProofScope?.(envelope.params),
-      });
-      return complete ? complete(context, answer) : answer;
+      };
+      const answer = await answerRequest(context, definition, request);
+      return complete ? complete(context, answer, request) : answer;
     },
   };
 }
