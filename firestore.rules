@@ -64,6 +64,34 @@ service cloud.firestore {
       allow list: if isUser(resource.data.ownerId) && isPaged();
     }
 
+    match /paymentPoints/{pointId} {
+      function canReadPaymentPoint() {
+        return isActiveUser()
+          && (resource.data.isListed == true || resource.data.ownerId == request.auth.uid);
+      }
+
+      allow get: if canReadPaymentPoint();
+      allow list: if canReadPaymentPoint() && isPaged();
+      allow update: if isUser(resource.data.ownerId)
+        && hasRole('merchant')
+        && changesOnly(['name', 'category', 'address', 'lat', 'lng', 'geohash', 'searchTokens'])
+        && hasValidPointFields(request.resource.data)
+        && request.resource.data.category in ['store', 'school', 'hospital', 'transport', 'public'];
+
+      match /private/till {
+        allow get: if isUser(get(/databases/$(database)/documents/paymentPoints/$(pointId)).data.ownerId);
+      }
+    }
+
+    match /orders/{orderId} {
+      allow get: if isUser(resource.data.ownerId);
+      allow list: if isUser(resource.data.ownerId) && isPaged();
+    }
+
+    match /paymentRequests/{paymentRequestId} {
+      allow list: if isUser(resource.data.holderId) && isPaged();
+    }
+
     match /biometricTemplates/{templateId} {
       allow get: if isUser(resource.data.userId);
       allow list: if isUser(resource.data.userId) && isPaged();

@@ -1,0 +1,61 @@
+import { pointTotalsQuery } from '@tich/domain/queries/merchant';
+import { addDays, getDayKey, getDayStart, listDayKeys } from '@tich/domain/time';
+import { getOwnedPoint } from './paymentPointService.js';
+
+// Totals are aggregated from the transactions when asked for. A running total would be a document
+// that every payer at the point writes.
+
+const RECEIPTS = { type: 'receive', direction: 'in' };
+const REFUNDS = { type: 'refund', direction: 'out' };
+const BANK_REVERSALS = { type: 'reversal', direction: 'out' };
+
+function sumTransactions({ store, user }, filter, { pointId, fromDay, toDay = fromDay }) {
+  return store.aggregate(pointTotalsQuery, {
+    ...filter,
+    ownerId: user.id,
+    pointId,
+    from: getDayStart(fromDay),
+    before: getDayStart(addDays(toDay, 1)),
+  });
+}
+
+async function summarizeDay(context, pointId, day) {
+  const { amount, fee, count } = await sumTransactions(context, RECEIPTS, {
+    pointId,
+    fromDay: day,
+  });
+  return { day, gross: amount, fees: fee, count };
+}
+
+/** Returns today's `{ pointId, gross, count }` for each of the caller's `pointIds`. */
+export function getTodayTakings(context, { pointIds }) {
+  const today = getDayKey(context.clock.now());
+  return Promise.all(
+    pointIds.map(async (pointId) => {
+      const { gross, count } = await summarizeDay(context, pointId, today);
+      return { pointId, gross, count };
+    }),
+  );
+}
+
+/** Returns the point's totals and its takings by day. `net` is what the wallet gained from it. */
+export async function getPointSummary(context, range) {
+  const { pointId, fromDay, toDay } = range;
+  await getOwnedPoint(context, context.store, pointId);
+  const [refunds, reversals, ...days] = await Promise.all([
+    sumTransactions(context, REFUNDS, range),
+    sumTransactions(context, BANK_REVERSALS, range),
+    ...listDayKeys(fromDay, toDay).map((day) => summarizeDay(context, pointId, day)),
+  ]);
+  const sumDays = (field) => days.reduce((total, day) => total + day[field], 0);
+  const [gross, fees, count] = ['gross', 'fees', 'count'].map(sumDays);
+  return {
+    gross,
+    fees,
+    refunds: refunds.amount,
+    reversals: reversals.amount,
+    net: gross - fees - refunds.amount - reversals.amount,
+    count,
+    days,
+  };
+}
