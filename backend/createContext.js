@@ -2,6 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { loadConfiguration } from './configuration.js';
+import { createHttpBankGateway } from './gateways/bank/httpBankGateway.js';
 import { createKannelSmsGateway } from './gateways/kannelSmsGateway.js';
 import { createFirestoreStore } from './store/firestoreStore.js';
 
@@ -12,6 +13,7 @@ export function createContext({ app, clock, configuration }) {
     clock,
     auth: getAuth(app),
     store: createFirestoreStore(getFirestore(app)),
+    bank: createHttpBankGateway(configuration),
     sms: createKannelSmsGateway(configuration),
   };
 }

@@ -1,19 +1,22 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { loadConfiguration } from '../../backend/configuration.js';
 import { createContext } from '../../backend/createContext.js';
-import { postJournalEntry } from '../../backend/services/ledgerService.js';
 import { createDigits } from '../../backend/utils/ids.js';
 import { createDevEnvironment } from '../../dev/backend/environment.js';
 import { createBackendClient } from '../../dev/client/createBackendClient.js';
+import { fundWallet } from '../../dev/client/fundWallet.js';
+import { serveBankWebhook } from '../../dev/client/serveBankWebhook.js';
+import { startFakeBank } from '../../dev/standIns/bank/startFakeBank.js';
 import { startFakeKannel } from '../../dev/standIns/fakeKannel.js';
 import { createTestClock } from './createTestClock.js';
 import { createTestFactories } from './createTestFactories.js';
 
 /**
  * Starts the production functions in this process, with their own stand-in servers, clock and
- * project in the Firestore emulator. `adaptContext` may replace parts of the context.
+ * project in the Firestore emulator. `adaptContext` may replace parts of the context. The bank
+ * uses no timers: what follows a delay happens at `bank.runPendingTasks()`.
  */
-export async function startTestBackend({ adaptContext = (context) => context } = {}) {
+export async function startTestBackend({ adaptContext = (context) => context, bankOptions } = {}) {
   if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
     throw new Error('FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST must be set');
   }
@@ -21,30 +24,27 @@ export async function startTestBackend({ adaptContext = (context) => context } =
   const app = initializeApp({ projectId }, projectId);
   const clock = createTestClock();
   const sms = await startFakeKannel();
+  const bank = await startFakeBank({ clock, smsUrl: sms.url, usesTimers: false, ...bankOptions });
   const configuration = loadConfiguration(
-    createDevEnvironment({ smsUrl: sms.url, bankUrl: sms.url }),
+    createDevEnvironment({ smsUrl: sms.url, bankUrl: bank.url }),
   );
   const context = createContext({ app, clock, configuration });
   const client = createBackendClient(adaptContext(context));
-
-  const fundWallet = (walletId, amount) =>
-    context.store.runTransaction((transaction) =>
-      postJournalEntry(context, transaction, {
-        kind: 'receive',
-        lines: [
-          { account: 'bankClearing', amount: -amount },
-          { walletId, amount },
-        ],
-      }),
-    );
+  const webhook = await serveBankWebhook(client.functions);
+  bank.setWebhookUrl(webhook.url);
 
   return {
     ...client,
-    ...createTestFactories({ client, fundWallet }),
+    ...createTestFactories({
+      client,
+      fundWallet: (walletId, amount) => fundWallet(context, walletId, amount),
+    }),
     projectId,
     store: context.store,
     clock,
     sms,
-    stop: () => Promise.all([sms.stop(), deleteApp(app)]),
+    bank,
+    webhookUrl: webhook.url,
+    stop: () => Promise.all([sms.stop(), bank.stop(), webhook.stop(), deleteApp(app)]),
   };
 }

@@ -1,1 +1,22 @@
-export const bankingErrorCodes = {};
+export const bankingErrorCodes = {
+  bankUnavailable: 'failed-precondition',
+  bankAccountNotFound: 'not-found',
+  payeeNotVerified: 'failed-precondition',
+  surchargeNotPayable: 'failed-precondition',
+  quoteExpired: 'failed-precondition',
+  bankRefused: 'failed-precondition',
+  bankInsufficientFunds: 'failed-precondition',
+  bankAccountClosed: 'failed-precondition',
+  bankLimitExceeded: 'failed-precondition',
+  bankLinkRevoked: 'failed-precondition',
+  bankTransferExpired: 'failed-precondition',
+  bankReversed: 'failed-precondition',
+  bankLinkDeclined: 'failed-precondition',
+  bankCodeWrong: 'permission-denied',
+  bankCodeExpired: 'failed-precondition',
+  bankAccountNotLinkable: 'failed-precondition',
+  bankAccountAlreadyLinked: 'already-exists',
+  bankAccountLimitReached: 'resource-exhausted',
+  bankAccountNotLinked: 'not-found',
+  bankAccountInUse: 'failed-precondition',
+};

@@ -1,15 +1,18 @@
 import { AppError } from '@tich/domain/errors';
 import { parseQrPayload } from '@tich/domain/qr/parseQrPayload';
 import { identifyVirtualAccount } from '../virtualAccounts.js';
+import { bankRoute, getNameEnquiryId } from './bankRoute.js';
+import { foreignRoute, quoteRoute } from './foreignRoutes.js';
 import { pointRoute } from './pointRoute.js';
 import { walletRoute } from './walletRoute.js';
 
 /**
- * One route per kind of payee. An `address` is `{ kind, id, code, payload }`, where `code` is the
- * parsed `payload` if the target is a code.
+ * One route per kind of payee. An `address` is `{ kind, id }` with the target's own fields, and
+ * with `code`, the parsed `payload`, if the target is a code.
  *
  * - `getReadPaths(address)` lists the documents that `resolve` reads first.
- * - `prepare(context, address)`, optional, asks the bank outside any transaction.
+ * - `prepare(context, address)`, optional, asks the bank while Confirm Payment opens, and stores
+ *   the answer. `pay` skips it: there, `prepared` is undefined and `resolve` reads what was stored.
  * - `resolve(context, reader, address, prepared)` returns the payee or throws an AppError:
  *   `{ kind, name, detail, category, feeKind, fixedAmount, note, … }`. The app sees every field
  *   except `recipient`, which is for `settle`.
@@ -19,6 +22,9 @@ import { walletRoute } from './walletRoute.js';
 export const ROUTE_BY_KIND = {
   wallet: walletRoute,
   point: pointRoute,
+  bank: bankRoute,
+  foreign: foreignRoute,
+  quote: quoteRoute,
 };
 
 function locateCode(context, payload) {
@@ -26,8 +32,9 @@ function locateCode(context, payload) {
   if (code.type !== 'payment') {
     throw new AppError('unsupportedCode', `payload must be a payment code, received ${code.type}`);
   }
-  const outsideKind = code.currency === 'VND' ? 'bank' : 'foreign';
-  return { kind: outsideKind, ...identifyVirtualAccount(context, code), code, payload };
+  if (code.currency !== 'VND') return { kind: 'foreign', code };
+  const virtualAccount = identifyVirtualAccount(context, code);
+  return { ...(virtualAccount ?? { kind: 'bank', id: getNameEnquiryId(context, payload) }), code };
 }
 
 /** Returns the `route` and `address` of a payment's target, without reading anything. */
@@ -42,5 +49,5 @@ export function locatePayee(context, target) {
       scheme: address.code?.scheme,
     });
   }
-  return { route, address };
+  return { route, address: { ...target, ...address } };
 }

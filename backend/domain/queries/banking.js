@@ -1,0 +1,33 @@
+export const MAX_BANK_ACCOUNT_COUNT = 10;
+
+export const ownedBankAccountsQuery = {
+  collection: 'bankAccounts',
+  where: { ownerId: ['ownerId', '=='] },
+  orderBy: [['createdAt', 'desc']],
+};
+
+export const bankLinkRevocationsQuery = { collection: 'bankLinkRevocations' };
+
+export const dueBankTransfersQuery = {
+  collection: 'bankTransfers',
+  where: { now: ['nextCheckAt', '<='] },
+  orderBy: [['nextCheckAt', 'asc']],
+};
+
+export const bankTransfersByStatusQuery = {
+  collection: 'bankTransfers',
+  where: { status: ['status', '=='] },
+  optionalWhere: { ownerId: ['ownerId', '=='] },
+};
+
+export const receivablesQuery = {
+  collection: 'receivables',
+  optionalWhere: { ownerId: ['ownerId', '=='] },
+};
+
+export const bankBookingsQuery = {
+  collection: 'bankBookings',
+  where: { dayKey: ['dayKey', '=='] },
+};
+
+export const unclaimedFundsQuery = { collection: 'unclaimedFunds' };

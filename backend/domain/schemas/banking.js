@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { amountSchema, idSchema } from './common.js';
+
+export const bankAccountSchema = z.object({
+  bankBin: z.string('bankRequired').regex(/^\d{6}$/, 'bankRequired'),
+  accountNumber: z
+    .string('invalidAccountNumber')
+    .overwrite((text) => text.replace(/[\s.-]/g, ''))
+    .regex(/^[A-Za-z0-9]{4,19}$/, 'invalidAccountNumber'),
+});
+
+export const bankCodeSchema = z.object({
+  code: z.string('invalidBankCode').regex(/^\d{6}$/, 'invalidBankCode'),
+});
+
+export const confirmBankLinkSchema = bankCodeSchema.extend({ linkRequestId: idSchema });
+
+export const deleteBankAccountSchema = z.object({ bankAccountId: idSchema });
+
+/** The params of `deposit` and `withdraw`. */
+export const fundingParamsSchema = z.object({
+  walletId: idSchema,
+  bankAccountId: idSchema,
+  amount: amountSchema,
+});

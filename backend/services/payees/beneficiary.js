@@ -1,0 +1,31 @@
+const ACCOUNT_TYPE_BY_SERVICE_CODE = new Map([
+  ['QRIBFTTC', 'card'],
+  ['QRPUSH', 'merchant'],
+]);
+
+/**
+ * Returns the contract's Beneficiary for a scanned code. The `payload` goes with it, since the
+ * payee's network matches a payment to its bill by fields such as 62.05.
+ */
+export function createBeneficiary({ code, payload }) {
+  const { scheme, serviceCode, bankBin, accountNumber } = code;
+  return {
+    scheme,
+    accountNumber,
+    payload: payload.trim(),
+    ...(bankBin && {
+      bankBin,
+      accountType: ACCOUNT_TYPE_BY_SERVICE_CODE.get(serviceCode) ?? 'account',
+    }),
+  };
+}
+
+/** A merchant's code costs the payment fee, and a person's the transfer fee. */
+export function getCodeFeeKind(code) {
+  return code.isMerchant ? 'payment' : 'transfer';
+}
+
+/** Returns the contract's payout instruction, without the amount and the expiry. */
+export function createPayoutInstruction(beneficiary, { payer, payerFields: { note } }) {
+  return { type: 'payout', beneficiary, senderName: payer.fullName, ...(note && { note }) };
+}

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { createVietQrPayload } from '@tich/domain/qr/createVietQrPayload';
+import { MINUTE_MS } from '@tich/domain/time';
+import { auditLedger } from '../../backend/services/ledgerAuditService.js';
+import { createDigits } from '../../backend/utils/ids.js';
+
+/** Returns a new account at Techcombank, and the `target` of its VietQR code. */
+export function createBankPayee(codeFields) {
+  const accountNumber = `19${createDigits(12)}`;
+  const payload = createVietQrPayload({ bankBin: '970407', accountNumber, ...codeFields });
+  return { accountNumber, payload, target: { type: 'code', payload } };
+}
+
+/** Returns a user whose `balance` came through the bank, so that both sets of books hold it. */
+export async function createBankFundedUser(backend, { balance, ...options }) {
+  const user = await backend.createUser(options);
+  await backend.bank.sendIncomingTransfer({ accountNumber: user.walletId, amount: balance });
+  return user;
+}
+
+/** Ends the bank's misbehaviour, and lets the bank and the settlement job finish their work. */
+export async function settleWithBank({ bank, clock, runJob }) {
+  await bank.runPendingTasks();
+  bank.resetBehaviors();
+  clock.advance(MINUTE_MS);
+  await runJob('settleBankTransfers');
+  await bank.runPendingTasks();
+}
+
+/** Asserts that the audit passes and that the ledger agrees with the bank's books. */
+export async function assertBooksAgree({ store, bank }, { heldFunds = 0 } = {}) {
+  const { differences, accountBalances } = await auditLedger({ store });
+  assert.deepEqual(differences, []);
+  assert.equal(accountBalances.bankClearing + bank.getBooks().settlementBalance, 0);
+  assert.equal(accountBalances.heldFunds, heldFunds);
+}
