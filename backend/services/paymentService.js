@@ -57,7 +57,7 @@ export async function executePayment(context, transaction, request, payer = cont
   const { params } = request;
   const { route, address } = locatePayee(context, params.target);
   const wallet = await getSpendableWallet(transaction, params.walletId, payer.id);
-  const payee = await route.resolve(context, transaction, address, request.prepared);
+  const payee = await route.resolve(context, transaction, address);
   if (payee.recipient?.walletId === wallet.id) {
     throw new AppError('sameWallet', 'target must not be the wallet that walletId names');
   }
@@ -90,14 +90,6 @@ export const paymentSteps = {
   getReadPaths(context, { params }) {
     const { route, address } = locatePayee(context, params.target);
     return [`wallets/${params.walletId}`, ...route.getReadPaths(address)];
-  },
-
-  needsPreparation: (context, { params }) =>
-    Boolean(locatePayee(context, params.target).route.prepare),
-
-  prepare(context, { params }) {
-    const { route, address } = locatePayee(context, params.target);
-    return route.prepare(context, address);
   },
 
   execute: executePayment,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_FOREIGN_AMOUNT } from '../foreignExchange.js';
 import { amountSchema, createTextSchema, idSchema } from './common.js';
 
 export const MAX_NOTE_LENGTH = 100;
@@ -9,7 +10,11 @@ const targetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('point'), pointId: idSchema }),
   z.object({ type: z.literal('order'), orderId: idSchema }),
   z.object({ type: z.literal('wallet'), walletId: idSchema }),
-  z.object({ type: z.literal('quote'), quoteId: idSchema }),
+  z.object({
+    type: z.literal('quote'),
+    quoteId: idSchema,
+    foreignAmount: z.int().min(1).max(MAX_FOREIGN_AMOUNT),
+  }),
 ]);
 
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
