@@ -13,8 +13,8 @@ import { FIRST_CHECK_DELAY_MS, openReturn } from './transferRecords.js';
 async function resolveCreditPayee(context, transaction, { accountNumber, amount }) {
   const bankBin = context.settings.partnerBankBin;
   const address = identifyVirtualAccount(context, { bankBin, accountNumber });
-  const route = ROUTE_BY_KIND[address?.kind];
-  if (!route) throw new AppError('payeeNotFound', 'accountNumber must be a virtual account');
+  if (!address) throw new AppError('payeeNotFound', 'accountNumber must be a virtual account');
+  const route = ROUTE_BY_KIND[address.kind];
   const payee = await route.resolve(context, transaction, address);
   if (amount !== (payee.fixedAmount ?? amount)) {
     throw new AppError('amountMismatch', `amount must be ${payee.fixedAmount}, received ${amount}`);
@@ -50,7 +50,7 @@ async function creditPayee(context, transaction, report, { route, payee }) {
     lines: payee.lines,
     bankCreditId: creditId,
   });
-  await route.markPaid?.(context, transaction, { payee, reference, payerName: sender.name });
+  await route.markPaid?.(context, transaction, { payee, reference });
   return { transactionId: record.id };
 }
 

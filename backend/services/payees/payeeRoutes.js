@@ -3,6 +3,7 @@ import { parseQrPayload } from '@tich/domain/qr/parseQrPayload';
 import { identifyVirtualAccount } from '../virtualAccounts.js';
 import { bankRoute, getNameEnquiryId } from './bankRoute.js';
 import { foreignRoute, quoteRoute } from './foreignRoutes.js';
+import { orderRoute } from './orderRoute.js';
 import { pointRoute } from './pointRoute.js';
 import { walletRoute } from './walletRoute.js';
 
@@ -22,6 +23,7 @@ import { walletRoute } from './walletRoute.js';
 export const ROUTE_BY_KIND = {
   wallet: walletRoute,
   point: pointRoute,
+  order: orderRoute,
   bank: bankRoute,
   foreign: foreignRoute,
   quote: quoteRoute,
@@ -43,11 +45,5 @@ export function locatePayee(context, target) {
     target.type === 'code'
       ? locateCode(context, target.payload)
       : { kind: target.type, id: target[`${target.type}Id`] };
-  const route = ROUTE_BY_KIND[address.kind];
-  if (!route) {
-    throw new AppError('schemeNotPayable', `no route pays the kind ${address.kind}`, {
-      scheme: address.code?.scheme,
-    });
-  }
-  return { route, address: { ...target, ...address } };
+  return { route: ROUTE_BY_KIND[address.kind], address: { ...target, ...address } };
 }
