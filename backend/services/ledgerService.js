@@ -13,9 +13,6 @@ import { createReference } from '../utils/ids.js';
  */
 export const SYSTEM_ACCOUNTS = ['feeIncome', 'bankClearing', 'heldFunds', 'receivables'];
 
-// A transaction's reads do not see its own writes, so its earlier entries are tracked here.
-const balanceChangesByTransaction = new WeakMap();
-
 function checkLines(lines) {
   for (const { walletId, account, amount } of lines) {
     if (!Number.isSafeInteger(amount) || Boolean(walletId) === SYSTEM_ACCOUNTS.includes(account)) {
@@ -28,16 +25,16 @@ function checkLines(lines) {
   if (sum !== 0) throw new Error(`lines must sum to 0, received ${sum}`);
 }
 
-function addWalletLines(changeByWalletId, lines) {
-  const result = new Map(changeByWalletId);
+function sumLinesByWallet(lines) {
+  const result = new Map();
   for (const { walletId, amount } of lines) {
     if (walletId) result.set(walletId, (result.get(walletId) ?? 0) + amount);
   }
   return result;
 }
 
-async function checkBalances(transaction, changeByWalletId) {
-  for (const [walletId, change] of changeByWalletId) {
+async function checkBalances(transaction, lines) {
+  for (const [walletId, change] of sumLinesByWallet(lines)) {
     if (change >= 0) continue;
     const { balance } = await transaction.get(`wallets/${walletId}`);
     if (balance + change < 0) {
@@ -58,16 +55,15 @@ export async function postJournalEntry(
   { id = createReference(), kind, lines },
 ) {
   checkLines(lines);
-  const changeByWalletId = addWalletLines(balanceChangesByTransaction.get(transaction), lines);
-  await checkBalances(transaction, changeByWalletId);
-  balanceChangesByTransaction.set(transaction, changeByWalletId);
+  await checkBalances(transaction, [...transaction.postedLines, ...lines]);
+  transaction.postedLines.push(...lines);
 
   transaction.create(`journalEntries/${id}`, {
     kind,
     lines: lines.filter((line) => line.amount !== 0),
     createdAt: context.clock.now(),
   });
-  for (const [walletId, change] of addWalletLines([], lines)) {
+  for (const [walletId, change] of sumLinesByWallet(lines)) {
     if (change !== 0) transaction.update(`wallets/${walletId}`, { balance: increment(change) });
   }
   return id;

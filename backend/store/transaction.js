@@ -12,6 +12,7 @@ import { createWriter } from './writer.js';
  */
 export async function runTransactionAttempt(firestore, firestoreTransaction, work) {
   const writes = [];
+  const postedLines = [];
   const loader = new DataLoader(async (paths) => {
     const references = paths.map((path) => firestore.doc(path));
     return (await firestoreTransaction.getAll(...references)).map(convertSnapshot);
@@ -26,13 +27,17 @@ export async function runTransactionAttempt(firestore, firestoreTransaction, wor
       writes.push(write);
     }),
 
+    /** The journal lines among the buffered writes, which the ledger adds to what it reads. */
+    postedLines,
+
     /** Runs `step`. If it throws, its writes are discarded and earlier ones are kept. */
     async runWithSavepoint(step) {
-      const writeCount = writes.length;
+      const [writeCount, lineCount] = [writes.length, postedLines.length];
       try {
         return await step();
       } catch (error) {
         writes.length = writeCount;
+        postedLines.length = lineCount;
         throw error;
       }
     },
