@@ -92,6 +92,53 @@ service cloud.firestore {
       allow list: if isUser(resource.data.holderId) && isPaged();
     }
 
+    function isAdminOf(point) {
+      return hasRole('pointAdmin') && request.auth.uid in point.adminIds;
+    }
+
+    function administersPoint(pointId) {
+      return isAdminOf(get(/databases/$(database)/documents/identificationPoints/$(pointId)).data);
+    }
+
+    match /roleRequests/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /identificationPoints/{pointId} {
+      function canReadPoint() {
+        return (isActiveUser() && resource.data.isListed == true) || isAdminOf(resource.data);
+      }
+
+      allow get: if canReadPoint();
+      allow list: if canReadPoint() && isPaged();
+      allow update: if isAdminOf(resource.data)
+        && changesOnly(['name', 'address', 'lat', 'lng', 'geohash', 'searchTokens'])
+        && hasValidPointFields(request.resource.data);
+
+      match /codes/poster {
+        allow get: if administersPoint(pointId);
+      }
+
+      match /members/{memberId} {
+        allow get: if administersPoint(pointId);
+        allow list: if administersPoint(pointId) && isPaged();
+      }
+
+      match /visits/{visitId} {
+        allow get: if administersPoint(pointId);
+        allow list: if administersPoint(pointId) && isPaged();
+      }
+    }
+
+    match /checkIns/{checkInId} {
+      function canReadCheckIn() {
+        return isUser(resource.data.userId) || administersPoint(resource.data.idPointId);
+      }
+
+      allow get: if canReadCheckIn();
+      allow list: if canReadCheckIn() && isPaged();
+    }
+
     match /biometricTemplates/{templateId} {
       allow get: if isUser(resource.data.userId);
       allow list: if isUser(resource.data.userId) && isPaged();

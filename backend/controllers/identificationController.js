@@ -1,1 +1,86 @@
-export const identificationController = {};
+import {
+  addMemberSchema,
+  addPointAdminSchema,
+  adminRequestSchema,
+  checkInParamsSchema,
+  identificationPointSchema,
+  markAttendanceSchema,
+  memberReferenceSchema,
+  pointReferenceSchema,
+  recordExitSchema,
+  removePointAdminSchema,
+  resolveCheckInSchema,
+  setPointStatusSchema,
+  updateMemberSchema,
+  updatePointSchema,
+} from '@tich/domain/schemas/identification';
+import { defineRequest } from '../middleware/authorizedRequest.js';
+import { defineCallable } from '../middleware/endpoint.js';
+import { checkInSteps, resolveCheckIn } from '../services/identification/checkInService.js';
+import { addMember, removeMember, updateMember } from '../services/identification/memberService.js';
+import {
+  addPointAdmin,
+  listPointAdmins,
+  removePointAdmin,
+} from '../services/identification/pointAdminService.js';
+import { getLiveCodes, replacePosterCode } from '../services/identification/pointCodeService.js';
+import {
+  createIdentificationPoint,
+  setIdentificationPointStatus,
+  updateIdentificationPoint,
+} from '../services/identification/pointService.js';
+import { requestAdminRole } from '../services/identification/roleRequestService.js';
+import { markAttendance, recordExit } from '../services/identification/rollCallService.js';
+import { getTodayArrivals, getTodaySummary } from '../services/identification/todayService.js';
+import { VERIFIER_BY_METHOD } from '../services/proofs/verifiers.js';
+
+function defineAdminCallable(schema, handle, settings) {
+  return defineCallable({ role: 'pointAdmin', schema, handle, ...settings });
+}
+
+export const identificationController = {
+  requestAdminRole: defineCallable({ schema: adminRequestSchema, handle: requestAdminRole }),
+
+  createIdentificationPoint: defineAdminCallable(
+    identificationPointSchema,
+    createIdentificationPoint,
+    { rateLimit: 'pointCreation' },
+  ),
+  updateIdentificationPoint: defineAdminCallable(updatePointSchema, updateIdentificationPoint),
+  setIdentificationPointStatus: defineAdminCallable(
+    setPointStatusSchema,
+    setIdentificationPointStatus,
+  ),
+  listPointAdmins: defineAdminCallable(pointReferenceSchema, listPointAdmins),
+  addPointAdmin: defineAdminCallable(addPointAdminSchema, addPointAdmin, {
+    rateLimit: 'adminInvitation',
+  }),
+  removePointAdmin: defineAdminCallable(removePointAdminSchema, removePointAdmin),
+  getLiveCodes: defineAdminCallable(pointReferenceSchema, getLiveCodes),
+  replacePosterCode: defineAdminCallable(pointReferenceSchema, replacePosterCode),
+
+  addMember: defineAdminCallable(addMemberSchema, addMember),
+  updateMember: defineAdminCallable(updateMemberSchema, updateMember),
+  removeMember: defineAdminCallable(memberReferenceSchema, removeMember),
+
+  resolveCheckIn: defineCallable({
+    schema: resolveCheckInSchema,
+    options: { minInstances: 1 },
+    handle: resolveCheckIn,
+  }),
+  checkIn: defineRequest({
+    schema: checkInParamsSchema,
+    authMethods: Object.keys(VERIFIER_BY_METHOD),
+    options: { minInstances: 1 },
+    ...checkInSteps,
+  }),
+
+  markAttendance: defineAdminCallable(markAttendanceSchema, markAttendance),
+  recordExit: defineAdminCallable(recordExitSchema, recordExit),
+  getTodaySummary: defineAdminCallable(pointReferenceSchema, getTodaySummary, {
+    rateLimit: 'report',
+  }),
+  getTodayArrivals: defineAdminCallable(pointReferenceSchema, getTodayArrivals, {
+    rateLimit: 'report',
+  }),
+};

@@ -1,0 +1,75 @@
+import {
+  administeredPointsQuery,
+  markedCheckInsQuery,
+  markedVisitsQuery,
+  ownCheckInsQuery,
+  userVisitsQuery,
+} from '@tich/domain/queries/identification';
+import { arrayRemove } from '../../store/documents.js';
+import { decrementOccupancy } from './occupancyCounter.js';
+import { getPointPath } from './pointAccess.js';
+import { hasOtherAdmin } from './pointAdminService.js';
+import { getRoleRequestPath } from './roleRequestService.js';
+import { isInside } from './visitRecords.js';
+
+const UPDATE_BATCH_SIZE = 400;
+
+/** Lists the active points that would be left without an administrator. */
+export async function listIdentificationDeletionBlockers(_context, reader, userId) {
+  const blockers = [];
+  for await (const point of reader.iterate(administeredPointsQuery, { adminId: userId })) {
+    if (point.status === 'active' && !(await hasOtherAdmin(reader, point, userId))) {
+      blockers.push({ kind: 'soleAdmin', pointId: point.id, name: point.name });
+    }
+  }
+  return blockers;
+}
+
+/** Applies `getChanges(document)` to every match. The changes must take it out of the query. */
+async function updateMatches(store, definition, values, getChanges) {
+  for (;;) {
+    const documents = await store.query(definition, values, { limit: UPDATE_BATCH_SIZE });
+    if (documents.length === 0) return;
+    await store.writeBatch((batch) => {
+      for (const document of documents) batch.update(document.path, getChanges(document));
+    });
+  }
+}
+
+function removeVisit(store, path) {
+  return store.runTransaction(async (transaction) => {
+    const visit = await transaction.get(path);
+    if (visit?.memberId) {
+      transaction.update(path, { userId: null });
+      return;
+    }
+    if (isInside(visit)) {
+      decrementOccupancy(transaction, await transaction.get(getPointPath(visit.idPointId)));
+    }
+    transaction.delete(path);
+  });
+}
+
+/**
+ * Unlinks the user from every point. A roster entry, and the name that it gave to a check-in, are
+ * the organisation's records and stay; the entry remains bound to the uid that is being retired.
+ */
+export async function removeIdentificationData({ store }, userId) {
+  await store.delete(getRoleRequestPath(userId));
+  await updateMatches(store, administeredPointsQuery, { adminId: userId }, () => ({
+    adminIds: arrayRemove(userId),
+  }));
+  await updateMatches(store, ownCheckInsQuery, { userId }, ({ memberId, fullName }) => ({
+    userId: null,
+    fullName: memberId ? fullName : null,
+  }));
+  for (const definition of [markedCheckInsQuery, markedVisitsQuery]) {
+    await updateMatches(store, definition, { userId }, () => ({
+      markedById: null,
+      markedByName: null,
+    }));
+  }
+  for await (const { path } of store.iterate(userVisitsQuery, { userId })) {
+    await removeVisit(store, path);
+  }
+}

@@ -1,0 +1,74 @@
+import {
+  absentMembersQuery,
+  arrivalsQuery,
+  dayVisitsQuery,
+  latestArrivalsQuery,
+  pointCheckInsQuery,
+} from '@tich/domain/queries/identification';
+import { MINUTE_MS, addDays, addDuration, getDayKey, getDayStart } from '@tich/domain/time';
+import { countOccupants } from './occupancyCounter.js';
+import { getAdministeredPoint } from './pointAccess.js';
+
+// Check-ins write no shared total, so that people at one point never wait for each other. These
+// figures are aggregations, which cost one read per 1,000 entries.
+
+const BUCKET_COUNT = 12;
+const BUCKET_DURATIONS_MS = [5, 10, 15, 30, 60, 120].map((minutes) => minutes * MINUTE_MS);
+
+async function openToday(context, pointId) {
+  await getAdministeredPoint(context, context.store, pointId);
+  const day = getDayKey(context.clock.now());
+  return { pointId, day, from: getDayStart(day), before: getDayStart(addDays(day, 1)) };
+}
+
+async function countMatches({ store }, definition, values) {
+  return (await store.aggregate(definition, values)).count;
+}
+
+export async function getTodaySummary(context, { pointId }) {
+  const today = await openToday(context, pointId);
+  const { day } = today;
+  const [presentCount, excusedCount, absentCount, refusedCount, arrivalCount, insideCount] =
+    await Promise.all([
+      countMatches(context, dayVisitsQuery, { ...today, result: 'admitted' }),
+      countMatches(context, dayVisitsQuery, { ...today, result: 'excused' }),
+      countMatches(context, absentMembersQuery, { pointId, unmarkedOn: day, validOn: day }),
+      countMatches(context, pointCheckInsQuery, { ...today, result: 'refused' }),
+      countMatches(context, arrivalsQuery, { ...today, isArrival: true }),
+      countOccupants(context.store, pointId),
+    ]);
+  return { day, presentCount, excusedCount, absentCount, refusedCount, arrivalCount, insideCount };
+}
+
+/** Returns the narrowest BUCKET_COUNT intervals of the day that cover both times. */
+function planBuckets(today, firstTime, lastTime) {
+  const getIndex = (time, durationMs) => Math.floor((time - today.from) / durationMs);
+  const bucketMs = BUCKET_DURATIONS_MS.find(
+    (durationMs) => getIndex(lastTime, durationMs) - getIndex(firstTime, durationMs) < BUCKET_COUNT,
+  );
+  const firstIndex = Math.min(
+    getIndex(firstTime, bucketMs),
+    getIndex(today.before, bucketMs) - BUCKET_COUNT,
+  );
+  return Array.from({ length: BUCKET_COUNT }, (_, offset) => {
+    const from = addDuration(today.from, (firstIndex + offset) * bucketMs);
+    return { from, before: addDuration(from, bucketMs) };
+  });
+}
+
+/** Returns today's arrivals as `[{ from, count }]`, which is empty before the first one. */
+export async function getTodayArrivals(context, { pointId }) {
+  const values = { ...(await openToday(context, pointId)), isArrival: true };
+  const [[firstArrival], [lastArrival]] = await Promise.all(
+    [arrivalsQuery, latestArrivalsQuery].map((definition) =>
+      context.store.query(definition, values, { limit: 1 }),
+    ),
+  );
+  if (!firstArrival || !lastArrival) return [];
+  return Promise.all(
+    planBuckets(values, firstArrival.createdAt, lastArrival.createdAt).map(async (bucket) => ({
+      from: bucket.from,
+      count: await countMatches(context, arrivalsQuery, { ...values, ...bucket }),
+    })),
+  );
+}
