@@ -8,7 +8,7 @@ import { useErrorText } from '../../hooks/useErrorText.js';
 
 /** Shown until the sign-in is known and, if there is no offline copy, `query` has the profile. */
 export function LaunchScreen({ query }) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation();
   const getErrorText = useErrorText();
   const error = query?.isPaused ? 'noConnection' : query?.error;
   return (
@@ -22,7 +22,7 @@ export function LaunchScreen({ query }) {
           <Button variant="inverse" label={t('actions.retry')} onPress={() => query.refetch()} />
         </>
       ) : (
-        <ActivityIndicator color={colors.onDark} aria-label={t('launch.loading')} />
+        <ActivityIndicator color={colors.onDark} aria-label={t('states.loading')} />
       )}
     </View>
   );

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
+import { useSession } from '../../hooks/useSession.js';
+
+export function ConfirmButton({ total, ...buttonProps }) {
+  const { t } = useTranslation('payment');
+  const { user, deviceId } = useSession();
+  return (
+    <Button
+      icon={user.devices[deviceId]?.publicKey ? 'fingerprint' : 'dialpad'}
+      label={total ? t('confirm.submit', { total }) : t('actions.confirm')}
+      {...buttonProps}
+    />
+  );
+}

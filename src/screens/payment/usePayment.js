@@ -1,0 +1,47 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAuthorizedRequest } from '../../hooks/useAuthorizedRequest.js';
+import { useWallets } from '../../hooks/useWallets.js';
+
+function findDefaultWallet(wallets) {
+  return wallets.find(({ status, balance }) => status === 'active' && balance > 0) ?? wallets[0];
+}
+
+/** The source wallet and the request of the ConfirmPayment route. */
+export function usePayment() {
+  const { t } = useTranslation('payment');
+  const navigation = useNavigation();
+  const { params: routeParams } = useRoute();
+  const walletsQuery = useWallets();
+  const { submit, isSubmitting } = useAuthorizedRequest('pay');
+  const [walletId, selectWallet] = useState(routeParams.walletId);
+  const wallets = walletsQuery.data ?? [];
+  const wallet = wallets.find(({ id }) => id === walletId) ?? findDefaultWallet(wallets);
+  // The default is chosen once, so that a change of balance never switches the source.
+  if (wallet && !walletId) selectWallet(wallet.id);
+
+  return {
+    walletsQuery,
+    wallet,
+    selectWallet,
+    isSubmitting,
+
+    /** Sends `{ target, amount, total, note }` from the chosen wallet, and resolves to the answer. */
+    sendPayment: (params, payee) =>
+      submit(
+        { ...params, walletId: wallet.id },
+        { summary: t('confirm.summary', { total: params.total, name: payee.name }) },
+      ),
+
+    /** Leaves only the tabs below the result, so that Back never returns to a Confirm button. */
+    showResult(answer, { amount, note }, payee) {
+      const retryParams = { ...routeParams, walletId: wallet.id, amount, note };
+      const result = {
+        name: 'PaymentResult',
+        params: { answer, payeeName: payee.name, retryParams },
+      };
+      navigation.reset({ index: 1, routes: [navigation.getState().routes[0], result] });
+    },
+  };
+}
