@@ -9,7 +9,7 @@ import { Banner } from './Banner.js';
 import { Card } from './Card.js';
 import { DetailRow } from './DetailRow.js';
 import { IconButton } from './IconButton.js';
-import { OrderLinesCard } from './OrderLinesCard.js';
+import { OrderLines } from './OrderLines.js';
 import { OutcomeHeader } from './OutcomeHeader.js';
 
 function ReferenceRow({ reference }) {
@@ -61,7 +61,7 @@ export function Receipt({ transaction, balance, ref }) {
       {status === 'failed' && (
         <Banner tone="error" message={getErrorText(failureReason ?? 'unknown')} />
       )}
-      <OrderLinesCard lines={transaction.lines} />
+      <OrderLines lines={transaction.lines} />
       <Card isList>
         {Boolean(note) && <DetailRow label={t('receipt.note')} value={note} />}
         {status !== 'failed' && <DetailRow label={t('receipt.fee')} value={formatMoney(fee)} />}

@@ -10,7 +10,7 @@ import { AmountField } from '../../components/AmountField.js';
 import { Card } from '../../components/Card.js';
 import { FormField } from '../../components/FormField.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { OrderLinesCard } from '../../components/OrderLinesCard.js';
+import { OrderLines } from '../../components/OrderLines.js';
 import { Screen } from '../../components/Screen.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
@@ -86,7 +86,7 @@ export function PaymentForm({ target, payee, payeeError, onRetry, ...initial }) 
           autoFocus={fixedAmount === null && !initial.amount}
         />
       </Card>
-      <OrderLinesCard lines={payee?.lines} />
+      <OrderLines lines={payee?.lines} />
       <PaymentSource payment={payment} total={total} />
       {payee && <PaymentTotals amount={amount} feeKind={payee.feeKind} />}
       <FormField
