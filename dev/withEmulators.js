@@ -1,7 +1,7 @@
 // Runs a command against emulators of its own: node dev/withEmulators.js COMMAND [ARGUMENT…]
-import { rm } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
 import { execa } from 'execa';
-import { checkJava, prepareStateDirectory, startEmulators } from './stack/emulators.js';
+import { checkJava, prepareStack, startEmulators } from './stack/emulators.js';
 import { createTemporaryStack } from './stack/ports.js';
 import { runProgram } from './stack/processes.js';
 import { createStackEnvironment } from './stack/stack.js';
@@ -10,9 +10,8 @@ await runProgram(async () => {
   const [command, ...args] = process.argv.slice(2);
   await checkJava();
   const stack = await createTemporaryStack();
-  await prepareStateDirectory(stack);
-  const emulators = startEmulators(stack);
-  await emulators.ready;
+  await prepareStack(stack);
+  await startEmulators(stack).ready;
 
   const { exitCode = 1 } = await execa(command, args, {
     env: createStackEnvironment(stack),
@@ -21,8 +20,7 @@ await runProgram(async () => {
     reject: false,
   });
 
-  await emulators.stop();
-  if (exitCode === 0) await rm(stack.stateDirectory, { recursive: true });
+  if (exitCode === 0) process.once('exit', () => rmSync(stack.stateDirectory, { recursive: true }));
   else console.error(`The emulators' logs are in ${stack.stateDirectory}`);
   return exitCode;
 });

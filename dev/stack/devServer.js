@@ -22,7 +22,7 @@ function createAppSettings(stack) {
     authUrl: getServiceUrl(stack, 'auth'),
     firestore: { host: HOST, port: stack.ports.firestore },
     config: {
-      firebase: { apiKey: 'demo-api-key', projectId: stack.projectId, appId: 'demo-app-id' },
+      firebaseOptions: { apiKey: 'demo-api-key', projectId: stack.projectId, appId: 'demo-app-id' },
       functionsUrl: getFunctionsUrl(stack),
     },
   };

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
+import { ensureModels } from '../../backend/biometrics/inference/ensureModels.js';
 import { createMovableClock } from './movableClock.js';
 import { startServerProcess } from './processes.js';
 import { createStackEnvironment, getFunctionsUrl, HOST, ROOT_DIRECTORY } from './stack.js';
@@ -37,7 +38,9 @@ export async function checkJava() {
   }
 }
 
-export async function prepareStateDirectory(stack) {
+/** Writes the files that the emulators read: their configuration, the clock and the models. */
+export async function prepareStack(stack) {
+  await ensureModels();
   await mkdir(stack.stateDirectory, { recursive: true });
   await writeFile(
     path.join(stack.stateDirectory, 'firebase.json'),

@@ -4,41 +4,37 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 
 const START_TIMEOUT_MS = 300_000;
-const STOP_TIMEOUT_MS = 15_000;
+const STOP_TIMEOUT_MS = 20_000;
 const POLL_INTERVAL_MS = 250;
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const INTERRUPTED_EXIT_CODE = 130;
 
-function killProcessGroup(pid) {
-  try {
-    process.kill(-pid, 'SIGKILL');
-  } catch (error) {
-    if (error.code !== 'ESRCH') throw error;
-  }
-}
+const runningProcesses = new Set();
 
 /**
- * Starts a server in a process group of its own, with its output in `<name>.log`. `ready` resolves
- * once `checkReady()` resolves to true. The group never outlives this process.
+ * Starts a server with its output in `<name>.log`. `ready` resolves once `checkReady()` resolves
+ * to true, and `exited` resolves to an Error. `runProgram` stops the server.
  */
 export function startServerProcess(stack, { name, command, args, options, checkReady }) {
   const logPath = path.join(stack.stateDirectory, `${name}.log`);
   const logDescriptor = openSync(logPath, 'w');
+  // Detached from the terminal's Ctrl-C: after a second signal, the Firebase CLI leaves Java running.
   const child = execa(command, args, {
     ...options,
     stdio: ['ignore', logDescriptor, logDescriptor],
     detached: true,
     reject: false,
   });
-  process.once('exit', () => killProcessGroup(child.pid));
-  let isRunning = true;
+  runningProcesses.add(child);
   const exited = child.then(() => {
-    isRunning = false;
+    runningProcesses.delete(child);
     return new Error(`The ${name} process exited; see ${logPath}`);
   });
 
   async function waitUntilReady() {
     const deadlineMs = Date.now() + START_TIMEOUT_MS;
     while (!(await checkReady().catch(() => false))) {
-      if (!isRunning) throw await exited;
+      if (!runningProcesses.has(child)) throw await exited;
       if (Date.now() > deadlineMs) {
         throw new Error(
           `The ${name} process was not ready in ${START_TIMEOUT_MS} ms; see ${logPath}`,
@@ -48,23 +44,28 @@ export function startServerProcess(stack, { name, command, args, options, checkR
     }
   }
 
-  return {
-    ready: waitUntilReady(),
-    exited,
-    async stop() {
-      child.kill('SIGINT');
-      await Promise.race([child, sleep(STOP_TIMEOUT_MS, undefined, { ref: false })]);
-    },
-  };
+  return { ready: waitUntilReady(), exited };
 }
 
-/** Runs a command-line program. An error is printed as one line, and a signal runs exit handlers. */
+async function stopServerProcess(child) {
+  child.kill('SIGINT');
+  await Promise.race([child, sleep(STOP_TIMEOUT_MS)]);
+  child.kill('SIGKILL');
+}
+
+/**
+ * Runs `main`, which resolves to an exit code, and prints an error as one line. However it ends,
+ * the servers that it started are stopped first.
+ */
 export async function runProgram(main) {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(130));
-  try {
-    process.exit(await main());
-  } catch (error) {
+  const exitCode = await new Promise((resolve, reject) => {
+    for (const signal of STOP_SIGNALS) process.on(signal, () => resolve(INTERRUPTED_EXIT_CODE));
+    process.on('uncaughtException', reject);
+    main().then(resolve, reject);
+  }).catch((error) => {
     console.error(error.message);
-    process.exit(1);
-  }
+    return 1;
+  });
+  await Promise.all([...runningProcesses].map(stopServerProcess));
+  process.exit(exitCode);
 }

@@ -12,8 +12,12 @@ const QUIET_ZONE_MODULE_COUNT = 3;
 
 const getMode = () => getStandIn('camera', 'granted');
 
+export function createQrModules(payload) {
+  return QRCode.create(payload, { errorCorrectionLevel: 'L' }).modules;
+}
+
 function drawCode(context, payload) {
-  const { modules } = QRCode.create(payload, { errorCorrectionLevel: 'L' });
+  const modules = createQrModules(payload);
   const moduleCount = modules.size + 2 * QUIET_ZONE_MODULE_COUNT;
   const scale = Math.max(MIN_MODULE_WIDTH, Math.floor(CODE_WIDTH / moduleCount));
   const left = Math.round((FRAME_WIDTH - moduleCount * scale) / 2);

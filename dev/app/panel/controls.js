@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { setStandIn, useStandIn } from '../standIns/standInState.js';
+import './controls.css';
 
 export function Section({ title, hint, children }) {
   return (

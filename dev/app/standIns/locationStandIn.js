@@ -14,6 +14,7 @@ export function createLocationStandIn() {
       if (getMode() === 'undetermined') setStandIn('location', 'granted');
       return getPermission();
     },
+    openSettings: async () => setStandIn('location', 'granted'),
     getPosition: async () =>
       getMode() === 'granted' ? getStandIn('position', USER_LOCATION) : null,
   };

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Logo } from '../../../src/components/Logo.js';
+import { AccountsSection } from './AccountsSection.js';
+import { ChecksSection } from './ChecksSection.js';
+import { ClockSection } from './ClockSection.js';
+import { CodesSection } from './CodesSection.js';
+import { InboxSection } from './InboxSection.js';
+import { PhoneSection } from './PhoneSection.js';
+
+const SECTIONS_BY_TAB = {
+  Accounts: [AccountsSection, InboxSection],
+  Scan: [CodesSection],
+  Phone: [PhoneSection, ClockSection],
+  Checks: [ChecksSection],
+};
+
+const sectionModules = require.context('.', false, /Section\.js$/);
+SECTIONS_BY_TAB.More = sectionModules
+  .keys()
+  .map((fileName) => sectionModules(fileName)[fileName.slice(2, -3)])
+  .filter((section) => !Object.values(SECTIONS_BY_TAB).flat().includes(section));
+
+export function Panel() {
+  const [activeTab, setActiveTab] = useState('Accounts');
+  return (
+    <aside className="panel" aria-label="Dev panel">
+      <header>
+        <Logo size={40} />
+        <div className="text">
+          <h1>Dev panel</h1>
+          <span className="detail">Everything around the phone, simulated</span>
+        </div>
+      </header>
+      <div role="tablist">
+        {Object.keys(SECTIONS_BY_TAB).map((tab) => (
+          <button
+            key={tab}
+            role="tab"
+            aria-selected={tab === activeTab}
+            onClick={() => setActiveTab(tab)}
+          >
+            {tab}
+          </button>
+        ))}
+      </div>
+      <div key={activeTab} role="tabpanel" aria-label={activeTab}>
+        {SECTIONS_BY_TAB[activeTab].map((PanelSection, index) => (
+          <PanelSection key={index} />
+        ))}
+      </div>
+    </aside>
+  );
+}
