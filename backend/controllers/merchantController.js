@@ -5,7 +5,7 @@ import {
   paymentPointStatusSchema,
   pointSummarySchema,
   refundParamsSchema,
-  todayTakingsSchema,
+  takingsSchema,
 } from '@tich/domain/schemas/merchant';
 import { expireOrdersJob } from '../jobs/expireOrdersJob.js';
 import { defineRequest } from '../middleware/authorizedRequest.js';
@@ -15,7 +15,7 @@ import {
   createPaymentPoint,
   setPaymentPointStatus,
 } from '../services/merchant/paymentPointService.js';
-import { getPointSummary, getTodayTakings } from '../services/merchant/pointSummaryService.js';
+import { getPointSummary, getTakings } from '../services/merchant/pointSummaryService.js';
 import { executeRefund } from '../services/merchant/refundService.js';
 
 const role = 'merchant';
@@ -32,11 +32,11 @@ export const merchantController = {
     schema: paymentPointStatusSchema,
     handle: setPaymentPointStatus,
   }),
-  getTodayTakings: defineCallable({
+  getTakings: defineCallable({
     role,
-    schema: todayTakingsSchema,
+    schema: takingsSchema,
     rateLimit: 'report',
-    handle: getTodayTakings,
+    handle: getTakings,
   }),
   getPaymentPointSummary: defineCallable({
     role,

@@ -7,9 +7,17 @@ import { StaleDataBanner } from './StaleDataBanner.js';
 
 /**
  * Draws the state of `query`, a TanStack Query result: `skeleton`, an error with a retry, the
- * offline notice, `empty`, or `children(data)`.
+ * offline notice, `empty`, or `children(data)`. A screen with several queries sets `hasStaleBanner`
+ * on only one.
  */
-export function QueryState({ query, skeleton = <SkeletonList />, empty, isEmpty, children }) {
+export function QueryState({
+  query,
+  skeleton = <SkeletonList />,
+  empty,
+  isEmpty,
+  hasStaleBanner = true,
+  children,
+}) {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const isOnline = useIsOnline();
@@ -22,7 +30,7 @@ export function QueryState({ query, skeleton = <SkeletonList />, empty, isEmpty,
     const hasNoData = isEmpty ?? (data === null || data.length === 0);
     return (
       <>
-        <StaleDataBanner query={query} />
+        {hasStaleBanner && <StaleDataBanner query={query} />}
         {hasNoData && empty ? empty : children(data)}
       </>
     );

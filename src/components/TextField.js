@@ -16,6 +16,7 @@ export function TextField({
   hint,
   icon,
   prefix,
+  leading,
   trailing,
   style,
   inputStyle,
@@ -31,7 +32,7 @@ export function TextField({
       <View
         style={[fieldStyles.pill, isFocused && fieldStyles.focused, error && fieldStyles.invalid]}
       >
-        {icon && <Icon name={icon} color="textMuted" />}
+        {icon ? <Icon name={icon} color="textMuted" /> : leading}
         {prefix && (
           <View style={styles.prefix}>
             <AppText variant="bodyStrong">{prefix}</AppText>

@@ -70,8 +70,9 @@ export const refundFieldsSchema = z.object({
 
 export const refundParamsSchema = refundFieldsSchema.extend({ transactionId: idSchema });
 
-export const todayTakingsSchema = z.object({
+export const takingsSchema = z.object({
   pointIds: z.array(idSchema).max(MAX_TAKINGS_POINT_COUNT),
+  day: dayKeySchema,
 });
 
 export const pointSummarySchema = z

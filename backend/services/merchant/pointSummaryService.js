@@ -1,5 +1,5 @@
 import { pointTotalsQuery } from '@tich/domain/queries/merchant';
-import { addDays, getDayKey, getDayStart, listDayKeys } from '@tich/domain/time';
+import { addDays, getDayStart, listDayKeys } from '@tich/domain/time';
 import { getOwnedPoint } from './paymentPointService.js';
 
 // Totals are aggregated from the transactions when asked for. A running total would be a document
@@ -27,12 +27,11 @@ async function summarizeDay(context, pointId, day) {
   return { day, gross: amount, fees: fee, count };
 }
 
-/** Returns today's `{ pointId, gross, count }` for each of the caller's `pointIds`. */
-export function getTodayTakings(context, { pointIds }) {
-  const today = getDayKey(context.clock.now());
+/** Returns the `{ pointId, gross, count }` of `day` for each of the caller's `pointIds`. */
+export function getTakings(context, { pointIds, day }) {
   return Promise.all(
     pointIds.map(async (pointId) => {
-      const { gross, count } = await summarizeDay(context, pointId, today);
+      const { gross, count } = await summarizeDay(context, pointId, day);
       return { pointId, gross, count };
     }),
   );
