@@ -139,6 +139,15 @@ service cloud.firestore {
       allow list: if canReadCheckIn() && isPaged();
     }
 
+    match /cards/{cardId} {
+      allow get: if isUser(resource.data.ownerId);
+      allow list: if isUser(resource.data.ownerId) && isPaged();
+    }
+
+    match /cardIssues/{cardId} {
+      allow list: if isUser(resource.data.issuerId) && hasRole('cardIssuer') && isPaged();
+    }
+
     match /biometricTemplates/{templateId} {
       allow get: if isUser(resource.data.userId);
       allow list: if isUser(resource.data.userId) && isPaged();

@@ -1,1 +1,29 @@
-export const cardErrorCodes = {};
+export const cardErrorCodes = {
+  // Raised on the phone, by the NFC adapter and the relay.
+  nfcUnsupported: 'failed-precondition',
+  nfcDisabled: 'failed-precondition',
+  nfcBusy: 'failed-precondition',
+  cardWaitTimedOut: 'failed-precondition',
+  cardWaitCancelled: 'failed-precondition',
+  cardRemoved: 'failed-precondition',
+  foreignTag: 'invalid-argument',
+
+  cardResponseInvalid: 'invalid-argument',
+  cardModelUnsupported: 'failed-precondition',
+  cardNotBlank: 'failed-precondition',
+  cardUnknown: 'not-found',
+  cardNotAuthentic: 'permission-denied',
+  cardKeyRetired: 'failed-precondition',
+  tapExpired: 'failed-precondition',
+  cardBlocked: 'failed-precondition',
+  cardNotLinked: 'failed-precondition',
+  cardNotOwned: 'permission-denied',
+  cardInUse: 'already-exists',
+  cardAlreadyLinked: 'already-exists',
+  tooManyCards: 'resource-exhausted',
+  tooManyCardPoints: 'resource-exhausted',
+  cardWalletPending: 'failed-precondition',
+  cardWalletMismatch: 'permission-denied',
+  cardPaymentLimitExceeded: 'failed-precondition',
+  cardDailyLimitExceeded: 'failed-precondition',
+};

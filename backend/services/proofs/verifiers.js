@@ -1,3 +1,4 @@
+import { cardTapVerifier } from './cardTapVerifier.js';
 import { phoneBiometricVerifier } from './phoneBiometricVerifier.js';
 import { pinVerifier } from './pinVerifier.js';
 
@@ -17,4 +18,5 @@ import { pinVerifier } from './pinVerifier.js';
 export const VERIFIER_BY_METHOD = {
   phoneBiometric: phoneBiometricVerifier,
   pin: pinVerifier,
+  cardTap: cardTapVerifier,
 };
