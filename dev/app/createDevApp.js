@@ -3,6 +3,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { App } from '../../App.js';
 import { initializeFirebase } from '../../src/services/firebase.js';
+import { installDevDriver } from './browser/devDriver.js';
 import { installVirtualCamera } from './browser/virtualCamera.js';
 import { installVirtualClock } from './browser/virtualClock.js';
 import { installVirtualNetwork } from './browser/virtualNetwork.js';
@@ -20,6 +21,7 @@ function connectToEmulators({ config, authUrl, firestore: { host, port } }) {
 
 /** Returns the production App on the emulators, signed in as the stand-in `pendingLogin` if set. */
 export async function createDevApp(settings) {
+  installDevDriver();
   installVirtualClock();
   installVirtualCamera();
   const { auth, firestore } = connectToEmulators(settings);
