@@ -152,5 +152,15 @@ service cloud.firestore {
       allow get: if isUser(resource.data.userId);
       allow list: if isUser(resource.data.userId) && isPaged();
     }
+
+    match /bankAccounts/{bankAccountId} {
+      allow get: if isUser(resource.data.ownerId);
+      allow list: if isUser(resource.data.ownerId) && isPaged();
+    }
+
+    match /receivables/{walletId} {
+      allow get: if isUser(resource.data.ownerId);
+      allow list: if isUser(resource.data.ownerId) && isPaged();
+    }
   }
 }

@@ -1,5 +1,5 @@
 export const bankingErrorCodes = {
-  bankUnavailable: 'failed-precondition',
+  bankUnavailable: 'unavailable',
   bankAccountNotFound: 'not-found',
   payeeNotVerified: 'failed-precondition',
   surchargeNotPayable: 'failed-precondition',

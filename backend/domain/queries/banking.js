@@ -31,3 +31,9 @@ export const bankBookingsQuery = {
 };
 
 export const unclaimedFundsQuery = { collection: 'unclaimedFunds' };
+
+export const transactionsByTypesQuery = {
+  collection: 'transactions',
+  where: { ownerId: ['ownerId', '=='], types: ['type', 'in'] },
+  orderBy: [['createdAt', 'desc']],
+};

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountSchema, idSchema } from './common.js';
+import { amountSchema, createTextSchema, idSchema } from './common.js';
 
 export const bankAccountSchema = z.object({
   bankBin: z.string('bankRequired').regex(/^\d{6}$/, 'bankRequired'),
@@ -22,4 +22,12 @@ export const fundingParamsSchema = z.object({
   walletId: idSchema,
   bankAccountId: idSchema,
   amount: amountSchema,
+});
+
+export const MAX_CODE_NOTE_LENGTH = 25;
+
+/** What a user may put into their own code. */
+export const receiveTermsSchema = z.object({
+  amount: amountSchema.nullable(),
+  note: createTextSchema(MAX_CODE_NOTE_LENGTH),
 });

@@ -1,13 +1,15 @@
-import { describeBankAccount } from '@tich/domain/bankAccounts';
 import { AppError } from '@tich/domain/errors';
 import { createVietQrPayload } from '@tich/domain/qr/createVietQrPayload';
-import { SCHEME_NAMES } from '@tich/domain/schemeNames';
-import { maskAccountNumber } from '@tich/domain/text';
 import { DAY_MS, addDuration } from '@tich/domain/time';
 import { computeKeyedHash } from '../../utils/keyedHash.js';
 import { completeTransferRequest } from '../banking/transferDispatch.js';
 import { holdPayout } from '../banking/transferRecords.js';
-import { createBeneficiary, createPayoutInstruction, getCodeFeeKind } from './beneficiary.js';
+import {
+  createBeneficiary,
+  createPayoutInstruction,
+  describeBeneficiary,
+  getCodeFeeKind,
+} from './beneficiary.js';
 
 /** An enquiry is stored per payer, so that the customers of one shop share no document. */
 export function getNameEnquiryId(context, payload) {
@@ -45,9 +47,7 @@ export const bankRoute = {
     return {
       kind: 'bank',
       name: enquiry.holderName,
-      detail: code.bankBin
-        ? describeBankAccount(code)
-        : `${SCHEME_NAMES[code.scheme]} ${maskAccountNumber(code.accountNumber)}`,
+      detail: describeBeneficiary(code),
       feeKind: getCodeFeeKind(code),
       fixedAmount: code.minorAmount,
       note: code.note,

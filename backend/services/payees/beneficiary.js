@@ -1,3 +1,7 @@
+import { describeBankAccount } from '@tich/domain/bankAccounts';
+import { SCHEME_NAMES } from '@tich/domain/schemeNames';
+import { maskAccountNumber } from '@tich/domain/text';
+
 const ACCOUNT_TYPE_BY_SERVICE_CODE = new Map([
   ['QRIBFTTC', 'card'],
   ['QRPUSH', 'merchant'],
@@ -18,6 +22,13 @@ export function createBeneficiary({ code, payload }) {
       accountType: ACCOUNT_TYPE_BY_SERVICE_CODE.get(serviceCode) ?? 'account',
     }),
   };
+}
+
+/** Returns the bank or the network, and the masked account. */
+export function describeBeneficiary({ scheme, bankBin, accountNumber }) {
+  return bankBin
+    ? describeBankAccount({ bankBin, accountNumber })
+    : `${SCHEME_NAMES[scheme]} ${maskAccountNumber(accountNumber)}`;
 }
 
 /** A merchant's code costs the payment fee, and a person's the transfer fee. */

@@ -1,17 +1,21 @@
 import { AppError } from '@tich/domain/errors';
 import { priceQuote } from '@tich/domain/foreignExchange';
-import { SCHEME_NAMES } from '@tich/domain/schemeNames';
 import { createId } from '../../utils/ids.js';
 import { completeTransferRequest } from '../banking/transferDispatch.js';
 import { holdPayout } from '../banking/transferRecords.js';
-import { createBeneficiary, createPayoutInstruction, getCodeFeeKind } from './beneficiary.js';
+import {
+  createBeneficiary,
+  createPayoutInstruction,
+  describeBeneficiary,
+  getCodeFeeKind,
+} from './beneficiary.js';
 
 function describePayee({ id, holderName, beneficiary, feeKind, note, terms }) {
   const isReusable = terms.fixedForeignAmount === null;
   return {
     kind: 'foreign',
     name: holderName,
-    detail: SCHEME_NAMES[beneficiary.scheme],
+    detail: describeBeneficiary(beneficiary),
     feeKind,
     note,
     quote: { ...terms, id },
@@ -24,7 +28,7 @@ function describePayee({ id, holderName, beneficiary, feeKind, note, terms }) {
 export const foreignRoute = {
   getReadPaths: () => [],
 
-  async prepare({ bank, store, user }, address) {
+  async prepare({ bank, store, user, clock }, address) {
     const { code } = address;
     const { currency, minorAmount } = code;
     const beneficiary = createBeneficiary(address);
@@ -39,6 +43,7 @@ export const foreignRoute = {
       terms: {
         currency,
         rate: offer.rate,
+        quotedAt: clock.now(),
         expiresAt: offer.expiresAt,
         fixedForeignAmount: minorAmount,
         // A code's own amount already includes its surcharge.
