@@ -1,7 +1,9 @@
+import { OWN_PHONE_SCOPE } from '@tich/domain/card/tapScopes';
 import { AppError } from '@tich/domain/errors';
 import { calculateFee } from '@tich/domain/fees';
 import { captureRefusal } from '../utils/captureRefusal.js';
 import { createReference } from '../utils/ids.js';
+import { consumeCardLimit } from './card/cardLimitService.js';
 import { ROUTE_BY_KIND, locatePayee } from './payees/payeeRoutes.js';
 import { acceptRequest, deferRequest, refuseRequest } from './requestService.js';
 import { recordTransaction } from './transactionRecords.js';
@@ -65,9 +67,11 @@ export async function executePayment(context, transaction, request, payer = cont
   const payerFields = buildPayerFields({ wallet, payee, fee }, request);
 
   const { value: record, error } = await captureRefusal(() =>
-    transaction.runWithSavepoint(() =>
-      route.settle(context, transaction, { payer, payee, payerFields, request }),
-    ),
+    transaction.runWithSavepoint(() => {
+      const { card } = request.identity;
+      if (card) consumeCardLimit(context, transaction, { card, wallet, total: params.total });
+      return route.settle(context, transaction, { payer, payee, payerFields, request });
+    }),
   );
   if (error) {
     recordTransaction(context, transaction, {
@@ -91,6 +95,8 @@ export const paymentSteps = {
     const { route, address } = locatePayee(context, params.target);
     return [`wallets/${params.walletId}`, ...route.getReadPaths(address)];
   },
+
+  getProofScope: () => OWN_PHONE_SCOPE,
 
   execute: executePayment,
 

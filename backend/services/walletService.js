@@ -22,6 +22,9 @@ export async function getSpendableWallet(reader, walletId, ownerId) {
   if (wallet.status !== 'active') {
     throw new AppError('walletFrozen', `wallet.status must be active, received ${wallet.status}`);
   }
+  if (wallet.cardStatus === 'blocked') {
+    throw new AppError('cardBlocked', 'wallet.cardStatus must not be blocked');
+  }
   return wallet;
 }
 
