@@ -8,7 +8,7 @@ async function createSession({ auth }, { id, roles }, deviceId) {
   return { deviceId, token: await auth.createCustomToken(id, { deviceId, roles }) };
 }
 
-async function getOpenAccount(reader, userId) {
+export async function getOpenAccount(reader, userId) {
   const user = await reader.get(`users/${userId}`);
   if (user?.status !== 'active') {
     throw new AppError('accountClosed', `user.status must be active, received ${user?.status}`);
