@@ -1,12 +1,16 @@
+import { OWN_PHONE_SCOPE, createReaderScope } from '@tich/domain/card/tapScopes';
+import { MAX_ROSTER_BYTE_COUNT } from '@tich/domain/identification';
 import {
   addMemberSchema,
   addPointAdminSchema,
   adminRequestSchema,
   checkInParamsSchema,
   identificationPointSchema,
+  importMembersSchema,
   markAttendanceSchema,
   memberReferenceSchema,
   pointReferenceSchema,
+  previewRosterSchema,
   recordExitSchema,
   removePointAdminSchema,
   resolveCheckInSchema,
@@ -16,6 +20,7 @@ import {
 } from '@tich/domain/schemas/identification';
 import { defineRequest } from '../middleware/authorizedRequest.js';
 import { defineCallable } from '../middleware/endpoint.js';
+import { BIOMETRIC_ENDPOINT } from '../services/biometric/endpointSettings.js';
 import { checkInSteps, resolveCheckIn } from '../services/identification/checkInService.js';
 import { addMember, removeMember, updateMember } from '../services/identification/memberService.js';
 import {
@@ -31,6 +36,7 @@ import {
 } from '../services/identification/pointService.js';
 import { requestAdminRole } from '../services/identification/roleRequestService.js';
 import { markAttendance, recordExit } from '../services/identification/rollCallService.js';
+import { importMembers, previewRoster } from '../services/identification/rosterImportService.js';
 import { getTodayArrivals, getTodaySummary } from '../services/identification/todayService.js';
 import { VERIFIER_BY_METHOD } from '../services/proofs/verifiers.js';
 
@@ -62,6 +68,15 @@ export const identificationController = {
   addMember: defineAdminCallable(addMemberSchema, addMember),
   updateMember: defineAdminCallable(updateMemberSchema, updateMember),
   removeMember: defineAdminCallable(memberReferenceSchema, removeMember),
+  previewRoster: defineAdminCallable(previewRosterSchema, previewRoster, {
+    rateLimit: 'report',
+    // Base64 takes four characters for three bytes.
+    maxInputSize: MAX_ROSTER_BYTE_COUNT * 1.5,
+    options: { memory: '1GiB', concurrency: 2, timeoutSeconds: 120 },
+  }),
+  importMembers: defineAdminCallable(importMembersSchema, importMembers, {
+    maxInputSize: 256 * 1024,
+  }),
 
   resolveCheckIn: defineCallable({
     schema: resolveCheckInSchema,
@@ -71,7 +86,9 @@ export const identificationController = {
   checkIn: defineRequest({
     schema: checkInParamsSchema,
     authMethods: Object.keys(VERIFIER_BY_METHOD),
-    options: { minInstances: 1 },
+    getProofScope: ({ pointId, ticket }) => (ticket ? OWN_PHONE_SCOPE : createReaderScope(pointId)),
+    ...BIOMETRIC_ENDPOINT,
+    options: { ...BIOMETRIC_ENDPOINT.options, minInstances: 1 },
     ...checkInSteps,
   }),
 

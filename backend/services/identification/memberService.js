@@ -1,4 +1,5 @@
 import { createId } from '../../utils/ids.js';
+import { releaseMemberCard } from '../card/memberCardService.js';
 import { deleteMember, getMember, writeMember } from './memberRecords.js';
 import { getAdministeredPoint } from './pointAccess.js';
 import { detachMemberVisit } from './visitRecords.js';
@@ -23,6 +24,7 @@ export function removeMember(context, { pointId, memberId }) {
   return context.store.runTransaction(async (transaction) => {
     await getAdministeredPoint(context, transaction, pointId);
     const member = await getMember(transaction, pointId, memberId);
+    await releaseMemberCard(context, transaction, pointId, member);
     await detachMemberVisit(transaction, pointId, memberId);
     deleteMember(context, transaction, pointId, member);
   });

@@ -1,0 +1,84 @@
+import { rosterMemberSchema } from '@tich/domain/schemas/identification';
+import { isPlaceholder, parsePhoneCell } from './cells.js';
+
+// Totals, titles and signature lines. The accents matter: Tống is a family name.
+const NOTE_PATTERN =
+  /^(?:#|(?:tổng|tong (?:so|cong)|sĩ số|danh sách|ghi chú|lưu ý|người lập|giáo viên chủ nhiệm|gvcn|hiệu trưởng|(?:grand |sub)?total|notes?)(?:$|[\s:])|cộng:?$|\(ký|.{0,40}ngày.{1,8}tháng.{1,8}năm)/i;
+const LIST_MARKER_PATTERN = /^(?:\d{1,5}[.)/]|[-•*]) ?(?=\p{L})/u;
+const ROUNDED_NUMBER_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
+
+function selectCells(row, { nameColumns, phoneColumn, codeColumn }) {
+  const getOptionalCell = (index) => (isPlaceholder(row[index] ?? '') ? null : row[index]);
+  const nameParts = nameColumns.map((index) => row[index]).filter(Boolean);
+  return {
+    fullName: nameParts.join(' ').replace(LIST_MARKER_PATTERN, ''),
+    phone: getOptionalCell(phoneColumn),
+    memberCode: getOptionalCell(codeColumn),
+  };
+}
+
+/** Returns `{ member }`, or the `cause` of the row's refusal with the offending `value`. */
+function parseCells({ fullName, phone: phoneText, memberCode }) {
+  if (!/\p{L}/u.test(fullName)) return { cause: 'missingName' };
+  // Saving in a code page turns each letter that it lacks into a question mark.
+  if (fullName.includes('?')) return { cause: 'damagedName' };
+  const phone = phoneText && parsePhoneCell(phoneText);
+  if (phoneText && !phone) return { cause: 'invalidPhone', value: phoneText };
+  if (ROUNDED_NUMBER_PATTERN.test(memberCode)) return { cause: 'roundedCode', value: memberCode };
+  const { data: member, error } = rosterMemberSchema.safeParse({ fullName, memberCode });
+  if (error) return { cause: error.issues[0].path[0] === 'fullName' ? 'longName' : 'longCode' };
+  return { member: { ...member, phone } };
+}
+
+/** Returns a function that refuses a member whose code or number an earlier row has. */
+function createDuplicateCheck() {
+  const rowNumberByKey = new Map();
+  return ({ memberCode, phone }, rowNumber) => {
+    const entries = [
+      ['duplicateCode', memberCode && `code:${memberCode.toUpperCase()}`],
+      ['duplicatePhone', phone],
+    ].filter(([, key]) => key);
+    const [cause, duplicateKey] = entries.find(([, key]) => rowNumberByKey.has(key)) ?? [];
+    if (cause) return { cause, firstRowNumber: rowNumberByKey.get(duplicateKey) };
+    for (const [, key] of entries) rowNumberByKey.set(key, rowNumber);
+    return null;
+  };
+}
+
+function isNoteRow(row, cells) {
+  const isPerson = cells.fullName && !NOTE_PATTERN.test(cells.fullName);
+  if (isPerson && /\p{L}/u.test(cells.fullName) && !/^\d/.test(cells.fullName)) return false;
+  return row.some((cell) => NOTE_PATTERN.test(cell));
+}
+
+/** Reads the rows below the header. Each one that holds anything ends as a member or an error. */
+export function readMemberRows(rows, layout) {
+  const { firstRowIndex, headings, nameColumns } = layout;
+  const findDuplicate = createDuplicateCheck();
+  const members = [];
+  const errors = [];
+  let isBelowNote = false;
+
+  rows.slice(firstRowIndex).forEach((row, offset) => {
+    const rowNumber = firstRowIndex + offset + 1;
+    const cells = selectCells(row, layout);
+    if (isNoteRow(row, cells)) {
+      isBelowNote = members.length > 0;
+      return;
+    }
+    const isRepeatedHeader = row[nameColumns[0]] === headings[nameColumns[0]] && cells.fullName;
+    if (isRepeatedHeader || !/[\p{L}\p{N}]/u.test(Object.values(cells).join(''))) return;
+
+    // A lone name under a total is usually the signature of whoever made the list.
+    const isSignature = isBelowNote && headings.length > 1 && row.filter(Boolean).length === 1;
+    const { member, ...refusal } = isSignature ? { cause: 'belowList' } : parseCells(cells);
+    const problem = member ? findDuplicate(member, rowNumber) : refusal;
+    if (problem) errors.push(describeError(rowNumber, cells, problem));
+    else members.push({ ...member, rowNumber });
+  });
+  return { members, errors };
+}
+
+function describeError(rowNumber, { fullName }, { value = '', ...problem }) {
+  return { rowNumber, ...problem, fullName: fullName.slice(0, 80), value: value.slice(0, 40) };
+}
