@@ -3,6 +3,7 @@ import { createVietQrPayload } from '@tich/domain/qr/createVietQrPayload';
 import { MINUTE_MS } from '@tich/domain/time';
 import { auditLedger } from '../../backend/services/ledgerAuditService.js';
 import { createDigits } from '../../backend/utils/ids.js';
+import { linkBankAccount } from '../../dev/client/linkBankAccount.js';
 
 /** Returns a new account at Techcombank, and the `target` of its VietQR code. */
 export function createBankPayee(codeFields) {
@@ -16,6 +17,19 @@ export async function createBankFundedUser(backend, { balance, ...options }) {
   const user = await backend.createUser(options);
   await backend.bank.sendIncomingTransfer({ accountNumber: user.walletId, amount: balance });
   return user;
+}
+
+/** Returns a user with a bank account, who spent 80,024 of 100,000 that the bank then reversed. */
+export async function createIndebtedUser({ bank, createUser }) {
+  const user = await createUser();
+  const { walletId } = user;
+  const { creditId } = await bank.sendIncomingTransfer({
+    accountNumber: walletId,
+    amount: 100_000,
+  });
+  await user.pay({ walletId, target: createBankPayee().target, amount: 80_000 });
+  await bank.reverseTransfer({ reference: creditId });
+  return { ...user, ...(await linkBankAccount(bank, user)) };
 }
 
 /** Ends the bank's misbehaviour, and lets the bank and the settlement job finish their work. */
