@@ -1,5 +1,4 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { startServices } from '../../dev/stack/services.js';
 import { readStackFromEnvironment } from '../../dev/stack/stack.js';
 import { openAppPage } from '../support/browser/appPage.js';
 import { listAccessibilityProblems, watchPageProblems } from '../support/browser/pageProblems.js';
@@ -11,6 +10,8 @@ export const test = baseTest.extend({
   backend: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, use) => {
+      // Imported here, so that the process that only lists the tests does not load the backend.
+      const { startServices } = await import('../../dev/stack/services.js');
       const backend = await startServices(readStackFromEnvironment());
       await use(backend);
       await backend.stop();
