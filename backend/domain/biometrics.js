@@ -7,6 +7,7 @@ export const MAX_IMAGE_PIXEL_COUNT = 16_000_000;
 
 /** How many captures an enrolment takes. Each must match every other. */
 export const ENROLLMENT_CAPTURE_COUNTS = { face: 2, hand: 3, fingerprint: 3 };
+export const MAX_ENROLLMENT_CAPTURE_COUNT = Math.max(...Object.values(ENROLLMENT_CAPTURE_COUNTS));
 
 /** The version of the notice that the app shows before consent. Raise it when that text changes. */
 export const CONSENT_VERSION = 1;

@@ -22,4 +22,5 @@ export const biometricErrorCodes = {
   templateUnreadable: 'failed-precondition',
   templateOutdated: 'failed-precondition',
   enrollmentExpired: 'failed-precondition',
+  otherCardTouched: 'failed-precondition',
 };

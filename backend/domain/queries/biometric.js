@@ -1,5 +1,8 @@
-/** Three modalities, on the server and on each card that a user can link. */
-export const MAX_TEMPLATE_COUNT = 60;
+import { MODALITIES } from '../biometrics.js';
+import { MAX_CARDS_PER_USER } from '../card/limits.js';
+
+/** Each modality, on the server and on each card that a user can link. */
+export const MAX_TEMPLATE_COUNT = MODALITIES.length * (1 + MAX_CARDS_PER_USER);
 
 export const userTemplatesQuery = {
   collection: 'biometricTemplates',

@@ -28,12 +28,12 @@ export async function listTapTemplates(reader, card) {
   });
 }
 
-export function summarizeLocations(templates) {
-  if (templates.length === 0) return 'none';
-  return templates.some(({ location }) => location === 'card') ? 'card' : 'server';
+export function summarizeLocations(locations) {
+  return ['card', 'server'].find((location) => locations.includes(location)) ?? 'none';
 }
 
 /** Returns the value of `card.biometricStore`. */
 export async function getBiometricStore(reader, card) {
-  return summarizeLocations(await listReachableTemplates(reader, card));
+  const templates = await listReachableTemplates(reader, card);
+  return summarizeLocations(templates.map(({ location }) => location));
 }

@@ -1,4 +1,5 @@
 import { MODALITIES } from '@tich/domain/biometrics';
+import { AppError } from '@tich/domain/errors';
 import { templateSecretsQuery } from '@tich/domain/queries/biometric';
 
 // `templateSecrets/{templateRef}` holds the wrapped key of one version of a template, and a server
@@ -15,4 +16,12 @@ export function getSecretPath(templateRef) {
 export function listSecrets(reader, { subjectId, modality }) {
   const limit = MODALITIES.length * (MAX_PENDING_SECRET_COUNT + 1);
   return reader.query(templateSecretsQuery, { subjectId, modality }, { limit });
+}
+
+export async function requireSecret(reader, templateRef) {
+  const secret = await reader.get(getSecretPath(templateRef));
+  if (!secret) {
+    throw new AppError('enrollmentExpired', `templateRef ${templateRef} was replaced or removed`);
+  }
+  return secret;
 }
