@@ -9,6 +9,7 @@ import { createConnectivityAdapter } from './src/adapters/connectivityAdapter.js
 import { createDeviceKeyAdapter } from './src/adapters/deviceKeyAdapter.js';
 import { feedbackAdapter } from './src/adapters/feedbackAdapter.js';
 import { locationAdapter } from './src/adapters/locationAdapter.js';
+import { createNfcAdapter } from './src/adapters/nfcAdapter.js';
 import { scannerAdapter } from './src/adapters/scannerAdapter.js';
 import { sharingAdapter } from './src/adapters/sharingAdapter.js';
 import { loadConfig } from './src/config/loadConfig.js';
@@ -23,6 +24,7 @@ const adapters = {
   deviceName: modelName ?? osName,
   feedback: feedbackAdapter,
   location: locationAdapter,
+  nfc: createNfcAdapter(),
   scanner: scannerAdapter,
   sharing: sharingAdapter,
 };

@@ -5,6 +5,7 @@ import { colors, spacing } from '../constants/theme.js';
 import { useErrorText } from '../hooks/useErrorText.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { useToast } from '../hooks/useToast.js';
+import { BankDetailRows } from '../screens/banking/BankDetailRows.js';
 import { Banner } from './Banner.js';
 import { Card } from './Card.js';
 import { DetailRow } from './DetailRow.js';
@@ -62,6 +63,7 @@ export function Receipt({ transaction, balance, ref }) {
         <Banner tone="error" message={getErrorText(failureReason ?? 'unknown')} />
       )}
       <OrderLines lines={transaction.lines} />
+      <BankDetailRows transaction={transaction} />
       <Card isList>
         {Boolean(note) && <DetailRow label={t('receipt.note')} value={note} />}
         {status !== 'failed' && <DetailRow label={t('receipt.fee')} value={formatMoney(fee)} />}

@@ -4,7 +4,7 @@ import { WALLET_ICONS } from '../constants/icons.js';
 import { OptionPicker } from './OptionPicker.js';
 
 /** Chooses one of `wallets`. `value` and `onChange` carry its id. */
-export function WalletPicker({ wallets, label, ...pickerProps }) {
+export function WalletPicker({ wallets, label, isBalanceHidden = false, ...pickerProps }) {
   const { t } = useTranslation('payment');
   const options = wallets.map(({ id, kind, balance, status }) => {
     const kindName = t(`walletKinds.${kind}`);
@@ -12,7 +12,9 @@ export function WalletPicker({ wallets, label, ...pickerProps }) {
     return {
       value: id,
       label: isOnlyOfKind ? kindName : `${kindName} ${maskAccountNumber(id)}`,
-      description: t(`walletPicker.${status}`, { balance }),
+      description: isBalanceHidden
+        ? maskAccountNumber(id)
+        : t(`walletPicker.${status}`, { balance }),
       icon: WALLET_ICONS[kind],
     };
   });

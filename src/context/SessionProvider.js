@@ -19,6 +19,7 @@ export function SessionProvider({ claims, renderFallback, children }) {
       user && {
         user,
         deviceId: claims.deviceId,
+        publicKey: user.devices[claims.deviceId]?.publicKey ?? null,
         roles: user.roles.filter((role) => claims.roles.includes(role)),
       },
     [user, claims],

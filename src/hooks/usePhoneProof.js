@@ -9,9 +9,8 @@ import { useSession } from './useSession.js';
 export function usePhoneProof() {
   const { t } = useTranslation('account');
   const { deviceKey } = useAdapters();
-  const { user, deviceId } = useSession();
+  const { publicKey } = useSession();
   const setPrompt = useContext(SetRequestPromptContext);
-  const publicKey = user.devices[deviceId]?.publicKey;
 
   return (request, { summary, requiresPin }) => {
     const signMessage = (message) =>

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { signInThroughFunction } from '../services/authService.js';
+import { useEffect } from 'react';
+import { discardToken, signInThroughFunction } from '../services/authService.js';
 import { isRefusal } from '../services/serviceError.js';
 import { useLiveDocument } from './useLiveDocument.js';
 
@@ -23,7 +24,7 @@ export function useSessionProfile(claims) {
   const isOutdated =
     error?.code === 'permissionDenied' || Boolean(user && !matchesClaims(user, claims));
 
-  useQuery({
+  const renewal = useQuery({
     queryKey: ['renewSession', profile.dataUpdatedAt, profile.errorUpdatedAt],
     queryFn: () => signInThroughFunction('renewSession'),
     enabled: isOutdated,
@@ -31,5 +32,8 @@ export function useSessionProfile(claims) {
     gcTime: 0,
     retry: (_retryCount, renewalError) => !isRefusal(renewalError),
   });
+  useEffect(() => {
+    if (renewal.isError) discardToken();
+  }, [renewal.isError]);
   return profile;
 }

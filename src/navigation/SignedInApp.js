@@ -4,6 +4,7 @@ import { RequestPrompts } from '../components/RequestPrompts.js';
 import { RequestPromptProvider } from '../context/RequestPromptContext.js';
 import { SessionProvider } from '../context/SessionProvider.js';
 import { LaunchScreen } from '../screens/account/LaunchScreen.js';
+import { MerchantListeners } from '../screens/merchant/MerchantListeners.js';
 import { RecoveryListener } from '../screens/payment/RecoveryListener.js';
 import { createPersistOptions, createQueryClient } from '../services/queryCache.js';
 import { NavigationRoot } from './NavigationRoot.js';
@@ -26,6 +27,7 @@ export function SignedInApp({ claims }) {
           <NavigationRoot>
             <RouteStack routes={ROUTES} />
             <RecoveryListener />
+            <MerchantListeners />
             <RequestPrompts />
           </NavigationRoot>
         </RequestPromptProvider>

@@ -8,6 +8,7 @@ const ERROR_CODE_BY_SDK_CODE = {
   unavailable: 'noConnection',
   // Firestore Lite reports a failed fetch as `unknown`.
   unknown: 'noConnection',
+  'functions/unauthenticated': 'unauthenticated',
   'permission-denied': 'permissionDenied',
   'not-found': 'notFound',
 };

@@ -1,1 +1,4 @@
-export const profileErrorCodes = {};
+export const profileErrorCodes = {
+  pinResetNotReady: 'failed-precondition',
+  freezeNotOwn: 'permission-denied',
+};

@@ -4,10 +4,10 @@ import { useSession } from '../../hooks/useSession.js';
 
 export function ConfirmButton({ total, ...buttonProps }) {
   const { t } = useTranslation('payment');
-  const { user, deviceId } = useSession();
+  const { publicKey } = useSession();
   return (
     <Button
-      icon={user.devices[deviceId]?.publicKey ? 'fingerprint' : 'dialpad'}
+      icon={publicKey ? 'fingerprint' : 'dialpad'}
       label={total ? t('confirm.submit', { total }) : t('actions.confirm')}
       {...buttonProps}
     />

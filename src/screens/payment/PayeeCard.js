@@ -5,17 +5,11 @@ import { Icon } from '../../components/Icon.js';
 import { ListRow } from '../../components/ListRow.js';
 import { CATEGORY_ICONS } from '../../constants/icons.js';
 
-const ICON_BY_PAYEE_KIND = {
-  wallet: 'account-outline',
-  bank: 'bank-outline',
-  foreign: 'earth',
-  quote: 'earth',
-};
+const ICON_BY_PAYEE_KIND = { wallet: 'account-outline', bank: 'bank-outline', foreign: 'earth' };
 
-/** The payee as the server resolved it. A foreign payee's name is only the code's own claim. */
+/** The payee under the name that Tích or the bank holds, never the one written in the code. */
 export function PayeeCard({ payee }) {
   const { t } = useTranslation('payment');
-  const isVerified = !['foreign', 'quote'].includes(payee.kind);
   return (
     <Card isList>
       <ListRow
@@ -24,11 +18,9 @@ export function PayeeCard({ payee }) {
         title={payee.name}
         subtitle={payee.detail}
         trailing={
-          isVerified && (
-            <View accessible role="img" aria-label={t('confirm.verified')}>
-              <Icon name="check-decagram" color="success" />
-            </View>
-          )
+          <View accessible role="img" aria-label={t('confirm.verified')}>
+            <Icon name="check-decagram" color="success" />
+          </View>
         }
       />
     </Card>

@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
-import { IconBadge } from '../../components/IconBadge.js';
-import { Touchable } from '../../components/Touchable.js';
-import { sizes, spacing } from '../../constants/theme.js';
+import { ShortcutRow } from '../../components/ShortcutRow.js';
+import { ReceivableBanner } from '../banking/ReceivableBanner.js';
 import { WalletCarousel } from './WalletCarousel.js';
 
 const ACTIONS = [
@@ -23,6 +19,13 @@ export function WalletOverview({ wallets, isBalanceHidden }) {
   const navigation = useNavigation();
   const [pageIndex, setPageIndex] = useState(0);
   const wallet = wallets[pageIndex] ?? wallets.at(-1);
+  const shortcuts = ACTIONS.filter(({ needsWallet }) => wallet || !needsWallet).map(
+    ({ routeName, icon, needsWallet }) => ({
+      icon,
+      label: t(`home.actions.${routeName}`),
+      onPress: () => navigation.navigate(routeName, needsWallet && { walletId: wallet.id }),
+    }),
+  );
 
   return (
     <>
@@ -34,27 +37,13 @@ export function WalletOverview({ wallets, isBalanceHidden }) {
           onPageChange={setPageIndex}
         />
       )}
-      <Card style={styles.actions}>
-        {ACTIONS.filter(({ needsWallet }) => wallet || !needsWallet).map(
-          ({ routeName, icon, needsWallet }) => (
-            <Touchable
-              key={routeName}
-              style={styles.action}
-              onPress={() => navigation.navigate(routeName, needsWallet && { walletId: wallet.id })}
-            >
-              <IconBadge icon={icon} tone="accent" size={46} />
-              <AppText variant="tiny" align="center">
-                {t(`home.actions.${routeName}`)}
-              </AppText>
-            </Touchable>
-          ),
-        )}
-      </Card>
+      {wallet && (
+        <ReceivableBanner
+          wallet={wallet}
+          onRepay={(amount) => navigation.navigate('Deposit', { walletId: wallet.id, amount })}
+        />
+      )}
+      <ShortcutRow shortcuts={shortcuts} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: spacing.md },
-  action: { flex: 1, minWidth: sizes.touchTarget, alignItems: 'center', gap: spacing.xs },
-});

@@ -4,6 +4,8 @@ const TRANSIENT_STATUSES = [undefined, 'unavailable', 'resource-exhausted'];
 
 /** Refusals that no second try with the same code can overcome. */
 const UNPAYABLE_CODES = [
+  'bankAccountClosed',
+  'bankAccountNotFound',
   'orderExpired',
   'orderPaid',
   'orderCancelled',
@@ -11,6 +13,7 @@ const UNPAYABLE_CODES = [
   'payeeClosed',
   'payeeNotFound',
   'schemeNotPayable',
+  'surchargeNotPayable',
   'unsupportedCode',
 ];
 
