@@ -1,1 +1,1 @@
-export const statementErrorCodes = {};
+export const statementErrorCodes = { statementTooLarge: 'out-of-range' };
