@@ -1,22 +1,33 @@
+import { createTillScope } from '@tich/domain/card/tapScopes';
 import {
+  approvalParamsSchema,
+  chargeCardParamsSchema,
   createOrderSchema,
   orderIdSchema,
   paymentPointSchema,
   paymentPointStatusSchema,
+  paymentRequestIdSchema,
   pointSummarySchema,
   refundParamsSchema,
+  startCardPaymentSchema,
   takingsSchema,
 } from '@tich/domain/schemas/merchant';
 import { expireOrdersJob } from '../jobs/expireOrdersJob.js';
 import { defineRequest } from '../middleware/authorizedRequest.js';
 import { defineCallable } from '../middleware/endpoint.js';
+import { BIOMETRIC_ENDPOINT } from '../services/biometric/endpointSettings.js';
 import { cancelOrder, createOrder } from '../services/merchant/orderService.js';
 import {
   createPaymentPoint,
   setPaymentPointStatus,
 } from '../services/merchant/paymentPointService.js';
+import {
+  approvePaymentRequest,
+  declinePaymentRequest,
+} from '../services/merchant/paymentRequestService.js';
 import { getPointSummary, getTakings } from '../services/merchant/pointSummaryService.js';
 import { executeRefund } from '../services/merchant/refundService.js';
+import { chargeCard, startCardPayment } from '../services/merchant/tillService.js';
 
 const role = 'merchant';
 
@@ -53,6 +64,29 @@ export const merchantController = {
   }),
   cancelOrder: defineCallable({ role, schema: orderIdSchema, handle: cancelOrder }),
   expireOrders: expireOrdersJob,
+
+  startCardPayment: defineCallable({
+    role,
+    schema: startCardPaymentSchema,
+    rateLimit: 'paymentRequest',
+    handle: startCardPayment,
+  }),
+  chargeCard: defineRequest({
+    ...BIOMETRIC_ENDPOINT,
+    role,
+    schema: chargeCardParamsSchema,
+    authMethods: ['cardBiometric'],
+    getProofScope: ({ orderId }) => createTillScope(orderId),
+    execute: chargeCard,
+  }),
+  approvePaymentRequest: defineRequest({
+    schema: approvalParamsSchema,
+    execute: approvePaymentRequest,
+  }),
+  declinePaymentRequest: defineCallable({
+    schema: paymentRequestIdSchema,
+    handle: declinePaymentRequest,
+  }),
 
   refundPayment: defineRequest({ role, schema: refundParamsSchema, execute: executeRefund }),
 };

@@ -13,8 +13,12 @@ import { fieldStyles } from './fieldStyles.js';
 const MAX_FULL_SIZE_LENGTH = 9;
 const REDUCED_FONT_SIZE = 28;
 const SYMBOL_WIDTH = 36;
+const CURRENCY_CODE_WIDTH = 56;
 
-/** The large amount of a payment. `value` is an integer of đồng, or null when it is empty. */
+/**
+ * The large amount of a payment. `value` is an integer of đồng, or null when it is empty. For
+ * another currency, pass its `currencyCode`, and an `input` shaped as `useAmountInput` returns it.
+ */
 export function AmountField({
   label,
   value,
@@ -23,11 +27,14 @@ export function AmountField({
   hint,
   presets = [],
   isReadOnly = false,
+  currencyCode,
+  input,
   ...textInputProps
 }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
-  const { text, handleChangeText, inputProps } = useAmountInput(value, onChange);
+  const dongInput = useAmountInput(value, onChange);
+  const { text, handleChangeText, inputProps } = input ?? dongInput;
   const labelText = label ?? t('fields.amount');
   const sizeStyle = text.length > MAX_FULL_SIZE_LENGTH && { fontSize: REDUCED_FONT_SIZE };
 
@@ -43,8 +50,12 @@ export function AmountField({
             <AppText variant="amount" allowFontScaling={false} style={[styles.spacer, sizeStyle]}>
               {text || inputProps.placeholder}
             </AppText>
-            <AppText variant="amount" allowFontScaling={false} style={[styles.symbol, sizeStyle]}>
-              {CURRENCY_SYMBOL}
+            <AppText
+              variant="amount"
+              allowFontScaling={false}
+              style={[styles.symbol, sizeStyle, currencyCode && styles.currencyCode]}
+            >
+              {currencyCode ?? CURRENCY_SYMBOL}
             </AppText>
           </View>
           <TextInput
@@ -56,7 +67,12 @@ export function AmountField({
             allowFontScaling={false}
             placeholderTextColor={colors.outline}
             cursorColor={colors.accent}
-            style={[fieldStyles.input, styles.input, sizeStyle]}
+            style={[
+              fieldStyles.input,
+              styles.input,
+              sizeStyle,
+              currencyCode && styles.foreignInput,
+            ]}
             {...inputProps}
             {...textInputProps}
           />
@@ -98,5 +114,7 @@ const styles = StyleSheet.create({
     fontSize: typography.amount.fontSize,
     textAlign: 'center',
   },
+  currencyCode: { width: CURRENCY_CODE_WIDTH, fontSize: typography.header.fontSize },
+  foreignInput: { paddingRight: CURRENCY_CODE_WIDTH },
   presets: { justifyContent: 'center', columnGap: 6 },
 });

@@ -16,7 +16,7 @@ export function ShortcutRow({ shortcuts }) {
           onPress={() => onPress()}
           style={styles.shortcut}
         >
-          <IconBadge icon={icon} tone="accent" size={48} />
+          <IconBadge icon={icon} tone="accent" size={46} />
           <AppText variant={shortcuts.length > 3 ? 'tiny' : 'label'} align="center">
             {label}
           </AppText>
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     gap: 0,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
   shortcut: { flex: 1, alignItems: 'center', gap: 6 },

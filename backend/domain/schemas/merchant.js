@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { calculateOrderTotal } from '../orders.js';
 import { PAYMENT_POINT_CATEGORIES } from '../points.js';
 import { countDays } from '../time.js';
+import { tapSchema } from './card.js';
 import {
   MAX_AMOUNT,
   MIN_AMOUNT,
@@ -52,6 +53,10 @@ export const createOrderSchema = z
   );
 
 export const orderIdSchema = z.object({ orderId: idSchema });
+
+export const startCardPaymentSchema = orderIdSchema
+  .extend({ tap: tapSchema.nullish(), payload: z.string().nullish() })
+  .refine(({ tap, payload }) => !tap !== !payload, 'exactly one of tap and payload must be given');
 
 export const paymentRequestIdSchema = z.object({ paymentRequestId: idSchema });
 

@@ -1,4 +1,5 @@
 import { AppError } from '@tich/domain/errors';
+import { requireActivePoint } from '../merchant/paymentPointService.js';
 import { settleInternally } from './internalSettlement.js';
 
 // Payments never write a point, so its document serves as its virtual-account record.
@@ -8,8 +9,7 @@ export const pointRoute = {
   async resolve(_context, reader, { id, code }) {
     const point = await reader.get(`paymentPoints/${id}`);
     if (!point) throw new AppError('payeeNotFound', 'target must name an existing payment point');
-    if (point.status !== 'active')
-      throw new AppError('pointArchived', 'target names an archived point');
+    requireActivePoint(point);
     return {
       kind: 'point',
       name: point.name,

@@ -16,6 +16,7 @@ import { useDialog } from '../../hooks/useDialog.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useImageExport } from '../../hooks/useImageExport.js';
 import { useToast } from '../../hooks/useToast.js';
+import { OrderProceeds } from './OrderProceeds.js';
 import { PaymentRequestBanner } from './PaymentRequestBanner.js';
 import { useCardPayment } from './useCardPayment.js';
 

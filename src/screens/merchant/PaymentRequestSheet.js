@@ -16,6 +16,7 @@ import { useAuthorizedRequest } from '../../hooks/useAuthorizedRequest.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useToast } from '../../hooks/useToast.js';
+import { ConfirmButton } from '../payment/ConfirmButton.js';
 
 /** Asks a card's holder to approve a merchant's charge. Closing the sheet declines it. */
 export function PaymentRequestSheet({ paymentRequest, remainingSeconds, onHandled }) {
@@ -39,7 +40,7 @@ export function PaymentRequestSheet({ paymentRequest, remainingSeconds, onHandle
     const answer = await submit({ paymentRequestId, total }, { summary });
     if (answer.state === 'cancelled') return;
     onHandled();
-    navigation.navigate('PaymentResult', { answer });
+    navigation.navigate('PaymentResult', { answer, payeeName: point.name });
   };
   const handleDecline = () => {
     decline.mutate({ paymentRequestId });
@@ -48,8 +49,7 @@ export function PaymentRequestSheet({ paymentRequest, remainingSeconds, onHandle
 
   const footer = (
     <>
-      <Button
-        icon="fingerprint"
+      <ConfirmButton
         label={t('approval.approve', { total })}
         isLoading={isSubmitting}
         onPress={handleApprove}

@@ -6,7 +6,6 @@ import { findRefundAmountError, getRefundableAmount } from '@tich/domain/refunds
 import { refundFieldsSchema } from '@tich/domain/schemas/merchant';
 import { AmountField } from '../../components/AmountField.js';
 import { Banner } from '../../components/Banner.js';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormField } from '../../components/FormField.js';
@@ -21,6 +20,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useLiveDocument } from '../../hooks/useLiveDocument.js';
 import { useToast } from '../../hooks/useToast.js';
 import { useWallets } from '../../hooks/useWallets.js';
+import { ConfirmButton } from '../payment/ConfirmButton.js';
 
 function createRefundFormSchema(payment) {
   return refundFieldsSchema.superRefine(({ amount }, context) => {
@@ -89,8 +89,7 @@ function RefundForm({ payment, navigation }) {
   const footer = (
     <>
       <ErrorBanner error={refusal} />
-      <Button
-        icon="fingerprint"
+      <ConfirmButton
         label={t('refund.confirm', textValues)}
         isLoading={isSubmitting}
         onPress={handleRefund}

@@ -10,7 +10,7 @@ import { StaleDataBanner } from '../../components/StaleDataBanner.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { usePaymentPoint, useTodayTakings } from '../../hooks/usePaymentPoints.js';
-import { useSpeechSetting } from '../../hooks/useSpeechSetting.js';
+import { useSpeechPreference } from '../../hooks/useSpeechPreference.js';
 import { useToast } from '../../hooks/useToast.js';
 import { LatestPayments } from './LatestPayments.js';
 import { OpenOrders } from './OpenOrders.js';
@@ -18,15 +18,15 @@ import { TakingsCard } from './TakingsCard.js';
 
 function SpeechSwitch() {
   const { t } = useTranslation('merchant');
-  const { isMuted, setIsMuted } = useSpeechSetting();
+  const [isSpeechOn, setIsSpeechOn] = useSpeechPreference();
   return (
     <Card isList>
       <SwitchRow
-        icon={isMuted ? 'volume-off' : 'volume-high'}
+        icon={isSpeechOn ? 'volume-high' : 'volume-off'}
         title={t('till.speech')}
         subtitle={t('till.speechHint')}
-        value={!isMuted}
-        onChange={(isOn) => setIsMuted(!isOn)}
+        value={isSpeechOn}
+        onChange={setIsSpeechOn}
       />
     </Card>
   );

@@ -1,0 +1,25 @@
+export function pressButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export function fillField(scope, name, text) {
+  return scope.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Matches text on the top screen only, since the stack keeps the others mounted. */
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({ visible: true });
+}
+
+export async function openTill(page) {
+  await pressButton(page, /^My points/);
+  await pressButton(page, /^Cà phê Góc Phố/);
+}
+
+export async function fillOrderLine(page, lineNumber, { product, qty, unitPrice }) {
+  const line = page.getByRole('group', { name: `Line ${lineNumber}`, exact: true });
+  await fillField(line, 'Product', product);
+  await fillField(line, 'Quantity', String(qty));
+  await fillField(line, 'Unit price', String(unitPrice));
+  return line;
+}
