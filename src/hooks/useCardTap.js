@@ -3,7 +3,7 @@ import { SECOND_MS } from '@tich/domain/time';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readOneCard, waitUntilEnabled } from '../services/card/cardConnection.js';
-import { relayTap, relayWrite } from '../services/card/cardRelay.js';
+import { relayOwnCard, relayTap, relayWrite } from '../services/card/cardRelay.js';
 import { callFunction } from '../services/functionsService.js';
 import { useAdapters } from './useAdapters.js';
 
@@ -14,7 +14,7 @@ const IDLE_STATE = { phase: 'idle' };
  * Asks for one touch of a card. `CardTapSheet` or `CardTapView` shows `state`, whose `phase` is
  * `idle`, `waiting` (until `endsAt`), `reading` or `failed` (with `error` and `retry`).
  *
- * `readTap` and `writeCard` are the relays of `cardRelay.js`, and `runExchange(exchange)` runs any
+ * `readTap`, `selectOwnCard` and `writeCard` run the relays of `cardRelay.js`, and `runExchange` any
  * `exchange(relay)`. None rejects: each resolves once a touch succeeds, or to null if the user
  * cancels or leaves the screen.
  */
@@ -76,6 +76,7 @@ export function useCardTap() {
     cancel,
     runExchange,
     readTap: (scope, options) => runExchange((relay) => relayTap(relay, scope, options)),
+    selectOwnCard: () => runExchange(relayOwnCard),
     writeCard: (startWrite) => runExchange((relay) => relayWrite(relay, startWrite)),
   };
 }

@@ -7,7 +7,7 @@ import { getBiometricStore } from '../biometric/templateDirectory.js';
 import { settleInternally } from '../payees/internalSettlement.js';
 import { acceptRequest } from '../requestService.js';
 import { closeWallet, listWallets, openWallet } from '../walletService.js';
-import { describeCard, getOwnedCard, requireCardStatus } from './cardDirectory.js';
+import { describeCard, getOwnedCard } from './cardDirectory.js';
 import { releaseCard } from './cardRelease.js';
 import { verifyTap } from './tapService.js';
 
@@ -34,10 +34,6 @@ async function takeOverCardWallet(context, transaction, replacedCardId) {
 export async function linkCard(context, transaction, { params: { tap, replacedCardId } }) {
   const ownerId = context.user.id;
   const { card } = await verifyTap(context, transaction, tap, LINK_SCOPE);
-  if (card.ownerId === ownerId)
-    throw new AppError('cardAlreadyLinked', `card.ownerId is already ${ownerId}`);
-  requireCardStatus(card, 'issued');
-
   const walletId = replacedCardId
     ? await takeOverCardWallet(context, transaction, replacedCardId)
     : await openCardWallet(context, transaction);
@@ -124,5 +120,5 @@ export async function unlinkCard(context, transaction, request) {
   if (wallet.balance > 0) await moveBalanceToPhoneWallet(context, transaction, wallet, request);
   closeWallet(transaction, { id: wallet.id, balance: 0 });
   await releaseCard(transaction, card);
-  return acceptRequest({ movedAmount: wallet.balance });
+  return acceptRequest();
 }

@@ -25,9 +25,16 @@ async function requireMerchant({ user }) {
   }
 }
 
+function requireUnusedCard({ user }, card) {
+  if (card.ownerId === user.id) {
+    throw new AppError('cardAlreadyLinked', `card.ownerId is already ${user.id}`);
+  }
+  requireCardStatus(card, 'issued');
+}
+
 /** Who may ask for a tap, and which cards it takes. */
 const RULE_BY_PURPOSE = {
-  link: { statuses: ['issued', 'active'] },
+  link: { statuses: ['issued', 'active'], checkCard: requireUnusedCard },
   ownPhone: { statuses: ['active'], checkCard: requireCardOwner },
   assign: { statuses: ['issued', 'active'], checkCaller: requireAdministrator },
   reader: { statuses: ['active'], checkCaller: requireAdministrator },

@@ -1,6 +1,8 @@
+import { cardBiometricVerifier } from './cardBiometricVerifier.js';
 import { cardTapVerifier } from './cardTapVerifier.js';
 import { phoneBiometricVerifier } from './phoneBiometricVerifier.js';
 import { pinVerifier } from './pinVerifier.js';
+import { serverBiometricVerifier } from './serverBiometricVerifier.js';
 
 /**
  * One verifier per `authMethod`:
@@ -19,4 +21,6 @@ export const VERIFIER_BY_METHOD = {
   phoneBiometric: phoneBiometricVerifier,
   pin: pinVerifier,
   cardTap: cardTapVerifier,
+  cardBiometric: cardBiometricVerifier,
+  serverBiometric: serverBiometricVerifier,
 };

@@ -7,7 +7,7 @@ import { getStandIn, onStandInEvent, setStandIn } from './standInState.js';
 //   nfcApduMs        the time that one APDU takes
 //   nfcCard:<uid>    a software card's memory
 // Events:
-//   touchCard        { uid, tagType, fault, isLeftOn }; see FOREIGN_TAGS and FAULTS
+//   touchCard        { uid, memory (before its first touch) or tagType, fault, isLeftOn }
 //   removeCard
 
 const TOUCH_DURATION_MS = 3_000;
@@ -30,8 +30,8 @@ const FAULTS = {
   oversized: () => Uint8Array.of(...new Uint8Array(4096), 0x91, 0x00),
 };
 
-function connectSoftwareCard(uid) {
-  const card = new CardEmulator(getStandIn(`nfcCard:${uid}`));
+function connectSoftwareCard(uid, initialMemory) {
+  const card = new CardEmulator(getStandIn(`nfcCard:${uid}`, initialMemory));
   return (apdu) => {
     const response = card.transceive(apdu);
     setStandIn(`nfcCard:${uid}`, card.toJSON());
@@ -39,8 +39,8 @@ function connectSoftwareCard(uid) {
   };
 }
 
-function connectTag({ uid, tagType, fault, faultyApduIndex = FAULTY_APDU_INDEX }) {
-  const answerApdu = FOREIGN_TAGS[tagType] ?? connectSoftwareCard(uid);
+function connectTag({ uid, memory, tagType, fault, faultyApduIndex = FAULTY_APDU_INDEX }) {
+  const answerApdu = FOREIGN_TAGS[tagType] ?? connectSoftwareCard(uid, memory);
   let apduIndex = 0;
   return (apdu) =>
     FAULTS[fault] && apduIndex++ >= faultyApduIndex ? FAULTS[fault]() : answerApdu(apdu);

@@ -17,7 +17,7 @@ import {
   TRANSFER_BYTE_COUNT,
   getRecordByteCount,
 } from '@tich/domain/card/layout';
-import { TAP_LIFETIME_MS } from '@tich/domain/card/tapScopes';
+import { OWN_PHONE_SCOPE, TAP_LIFETIME_MS } from '@tich/domain/card/tapScopes';
 import { AppError } from '@tich/domain/errors';
 import { cardIdSchema } from '@tich/domain/schemas/card';
 
@@ -108,6 +108,19 @@ export async function relayTap(relay, scope, { readsTemplates = false } = {}) {
     tap.files[fileName] = await readRecord(relay, CARD_FILES[fileName]);
   }
   return { tap, expiresAt, card, templates };
+}
+
+/**
+ * Returns the user's own card, `{ id, last4, walletId, reading }`, once the server has checked its
+ * tap. `reading` is the value of `relayTap`, which one request can still use.
+ */
+export async function relayOwnCard(relay) {
+  const reading = await relayTap(relay, OWN_PHONE_SCOPE, { readsTemplates: true });
+  const card = await relay.callFunction('checkCardTap', {
+    tap: reading.tap,
+    scope: OWN_PHONE_SCOPE,
+  });
+  return { ...card, reading };
 }
 
 /**

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../components/QueryState.js';
+import { Screen } from '../../components/Screen.js';
+import { SkeletonList } from '../../components/SkeletonList.js';
+import { useCallableQuery } from '../../hooks/useCallableQuery.js';
+import { useSession } from '../../hooks/useSession.js';
+import { isRefusal } from '../../services/serviceError.js';
+import { CardFailure } from './CardFailure.js';
+import { openCardScan } from './openCardScan.js';
+
+/** A printed code selects the card for its holder, and lets a merchant ask the holder to pay. */
+export function CardCodeScreen({ navigation, route }) {
+  const { t } = useTranslation('card');
+  const { payload } = route.params;
+  const isMerchant = useSession().roles.includes('merchant');
+  const query = useCallableQuery('resolveCardCode', { payload }, { gcTime: 0 });
+  const { data: card, error } = query;
+  const isCustomersCard = isMerchant && error?.code === 'cardNotOwned';
+
+  useEffect(() => {
+    if (card) openCardScan(navigation, card);
+    else if (isCustomersCard) navigation.replace('ChargePrintedCard', { payload });
+  }, [card, isCustomersCard, navigation, payload]);
+
+  return (
+    <Screen title={t('code.title')}>
+      {isRefusal(error) && !isCustomersCard ? (
+        <CardFailure error={error} retry={navigation.goBack} />
+      ) : (
+        <QueryState
+          query={{ ...query, data: undefined, error: isCustomersCard ? null : error }}
+          skeleton={<SkeletonList rowCount={1} />}
+        />
+      )}
+    </Screen>
+  );
+}

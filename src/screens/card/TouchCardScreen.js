@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Screen } from '../../components/Screen.js';
+import { useCardTap } from '../../hooks/useCardTap.js';
+import { CardTapView } from './CardTapView.js';
+import { openCardScan } from './openCardScan.js';
+
+export function TouchCardScreen({ navigation }) {
+  const { t } = useTranslation('card');
+  const cardTap = useCardTap();
+  const isFocused = useIsFocused();
+
+  const selectCard = useEffectEvent(async () => {
+    const card = await cardTap.selectOwnCard();
+    if (card) openCardScan(navigation, card);
+  });
+  useEffect(() => {
+    if (isFocused) selectCard();
+  }, [isFocused]);
+
+  const linkButton = cardTap.state.error?.code === 'cardNotLinked' && (
+    <Button
+      label={t('link.thisCard')}
+      onPress={() => navigation.replace('CardAndBiometrics', { startsLinking: true })}
+    />
+  );
+  return (
+    <Screen
+      title={t('tap.title')}
+      footer={
+        <Button variant="secondary" label={t('actions.cancel')} onPress={navigation.goBack} />
+      }
+    >
+      <OfflineBanner />
+      <CardTapView cardTap={cardTap} failureActions={linkButton} />
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { useAdapters } from '../../hooks/useAdapters.js';
+
+/** Returns a function that signals `success` or `error` to someone who is not looking. */
+export function useOutcomeSignal() {
+  const { feedback } = useAdapters();
+  return (kind) => {
+    feedback.vibrate(kind);
+    feedback.playSound(kind);
+  };
+}
