@@ -6,6 +6,7 @@ import { useErrorText } from '../hooks/useErrorText.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { useToast } from '../hooks/useToast.js';
 import { BankDetailRows } from '../screens/banking/BankDetailRows.js';
+import { formatReference } from '../utils/formatReference.js';
 import { Banner } from './Banner.js';
 import { Card } from './Card.js';
 import { DetailRow } from './DetailRow.js';
@@ -21,7 +22,7 @@ function ReferenceRow({ reference }) {
   return (
     <DetailRow
       label={t('receipt.reference')}
-      value={reference.match(/.{1,4}/g).join(' ')}
+      value={formatReference(reference)}
       trailing={
         <View style={styles.copyButton}>
           <IconButton

@@ -34,11 +34,14 @@ export function TransactionRow({ transaction, onPress, showsDay = false, isAmoun
   const isEarlierDay = showsDay && getDayKey(createdAt) !== getDayKey(Date.now());
   const timeText = isEarlierDay ? formatDay(createdAt) : formatTime(createdAt);
 
-  const statusText = (
-    <AppText variant="label" color={isFailed ? 'error' : 'warning'}>
-      {t(`transaction.statuses.${status}`)}
-    </AppText>
-  );
+  const detail =
+    status === 'succeeded' ? (
+      timeText
+    ) : (
+      <AppText variant="label" color={isFailed ? 'error' : 'warning'}>
+        {t(`transaction.statuses.${status}`)}
+      </AppText>
+    );
   const amountText = isFailed ? (
     <AppText variant="caption" style={styles.failedAmount}>
       {formatMoney(amount)}
@@ -53,7 +56,7 @@ export function TransactionRow({ transaction, onPress, showsDay = false, isAmoun
       title={transaction.counterparty}
       subtitle={
         <>
-          {t(`transaction.types.${type}`)} · {status === 'succeeded' ? timeText : statusText}
+          {t(`transaction.types.${type}`)} · {detail}
         </>
       }
       value={isAmountHidden ? '••••' : amountText}

@@ -6,6 +6,7 @@ import { SessionProvider } from '../context/SessionProvider.js';
 import { LaunchScreen } from '../screens/account/LaunchScreen.js';
 import { MerchantListeners } from '../screens/merchant/MerchantListeners.js';
 import { RecoveryListener } from '../screens/payment/RecoveryListener.js';
+import { OfflineStatementListener } from '../screens/statement/OfflineStatementListener.js';
 import { createPersistOptions, createQueryClient } from '../services/queryCache.js';
 import { NavigationRoot } from './NavigationRoot.js';
 import { RouteStack } from './RouteStack.js';
@@ -27,6 +28,7 @@ export function SignedInApp({ claims }) {
           <NavigationRoot>
             <RouteStack routes={ROUTES} />
             <RecoveryListener />
+            <OfflineStatementListener />
             <MerchantListeners />
             <RequestPrompts />
           </NavigationRoot>
