@@ -75,13 +75,13 @@ function markRange(range) {
   );
 }
 
-/** A month's days up to today, with `range` highlighted. */
-export function RangeCalendar({ range, onDayPress }) {
+/** A month's days with `range` highlighted. Those after today need `allowsFuture`. */
+export function RangeCalendar({ range, onDayPress, allowsFuture = false }) {
   const today = getDayKey(Date.now());
   return (
     <Calendar
       current={range?.toDay ?? today}
-      maxDate={today}
+      maxDate={allowsFuture ? undefined : today}
       firstDay={MONDAY}
       hideExtraDays
       markedDates={markRange(range)}

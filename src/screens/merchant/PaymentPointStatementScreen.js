@@ -6,13 +6,15 @@ import { DateRangePicker } from '../../components/DateRangePicker.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { OptionPicker } from '../../components/OptionPicker.js';
 import { PagedList } from '../../components/PagedList.js';
+import { ProgressBar } from '../../components/ProgressBar.js';
 import { QueryScreen } from '../../components/QueryScreen.js';
 import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { CATEGORY_ICONS } from '../../constants/icons.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useOwnedPoints, usePaymentPoint, usePointSummary } from '../../hooks/usePaymentPoints.js';
-import { usePointTransactions } from '../../hooks/usePointTransactions.js';
+import { createPointFilter, usePointTransactions } from '../../hooks/usePointTransactions.js';
+import { useStatementExport } from '../../hooks/useStatementExport.js';
 import { createPresetRange } from '../../utils/dateRanges.js';
 import { PointSummary } from './PointSummary.js';
 import { PointTransactionRow } from './PointTransactionRow.js';
@@ -46,7 +48,18 @@ function PointStatement({ point, range, onRangeChange, onPointChange }) {
   const summary = usePointSummary(point.id, range);
   const transactions = usePointTransactions(point, range);
   const hasTransactions = transactions.data?.length > 0;
+  const { exportStatement, progress, isExporting } = useStatementExport();
 
+  const exportAction = {
+    icon: 'tray-arrow-down',
+    label: t('actions.exportCsv'),
+    isDisabled: isExporting || !hasTransactions,
+    onPress: () =>
+      exportStatement({
+        filter: createPointFilter(point, range),
+        fileName: `${point.name} ${range.fromDay} ${range.toDay}`,
+      }),
+  };
   const header = (
     <>
       <ChipRow>
@@ -57,6 +70,7 @@ function PointStatement({ point, range, onRangeChange, onPointChange }) {
         />
         <PointPicker point={point} onChange={onPointChange} />
       </ChipRow>
+      {isExporting && <ProgressBar progress={progress} label={t('statement:export.progress')} />}
       {hasTransactions && (
         <QueryState query={summary} hasStaleBanner={false}>
           {(totals) => <PointSummary summary={totals} />}
@@ -65,7 +79,7 @@ function PointStatement({ point, range, onRangeChange, onPointChange }) {
     </>
   );
   return (
-    <Screen title={t('summary.title')} isScrollable={false}>
+    <Screen title={t('summary.title')} actions={[exportAction]} isScrollable={false}>
       <PagedList
         query={transactions}
         header={header}
