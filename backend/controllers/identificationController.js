@@ -5,6 +5,7 @@ import {
   addPointAdminSchema,
   adminRequestSchema,
   checkInParamsSchema,
+  countCheckInsSchema,
   identificationPointSchema,
   importMembersSchema,
   markAttendanceSchema,
@@ -21,6 +22,11 @@ import {
 import { defineRequest } from '../middleware/authorizedRequest.js';
 import { defineCallable } from '../middleware/endpoint.js';
 import { BIOMETRIC_ENDPOINT } from '../services/biometric/endpointSettings.js';
+import {
+  countCheckIns,
+  getTodayArrivals,
+  getTodaySummary,
+} from '../services/identification/checkInReportService.js';
 import { checkInSteps, resolveCheckIn } from '../services/identification/checkInService.js';
 import { addMember, removeMember, updateMember } from '../services/identification/memberService.js';
 import {
@@ -37,7 +43,6 @@ import {
 import { requestAdminRole } from '../services/identification/roleRequestService.js';
 import { markAttendance, recordExit } from '../services/identification/rollCallService.js';
 import { importMembers, previewRoster } from '../services/identification/rosterImportService.js';
-import { getTodayArrivals, getTodaySummary } from '../services/identification/todayService.js';
 import { VERIFIER_BY_METHOD } from '../services/proofs/verifiers.js';
 
 function defineAdminCallable(schema, handle, settings) {
@@ -94,6 +99,7 @@ export const identificationController = {
 
   markAttendance: defineAdminCallable(markAttendanceSchema, markAttendance),
   recordExit: defineAdminCallable(recordExitSchema, recordExit),
+  countCheckIns: defineAdminCallable(countCheckInsSchema, countCheckIns, { rateLimit: 'report' }),
   getTodaySummary: defineAdminCallable(pointReferenceSchema, getTodaySummary, {
     rateLimit: 'report',
   }),

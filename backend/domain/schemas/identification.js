@@ -1,8 +1,15 @@
 import { z } from 'zod';
-import { IMPORT_BATCH_SIZE, MAX_SERVICE_LEVEL_COUNT, POINT_PURPOSES } from '../identification.js';
+import {
+  CHECK_IN_RESULTS,
+  IMPORT_BATCH_SIZE,
+  MAX_SERVICE_LEVEL_COUNT,
+  MAX_SERVICE_LEVEL_LENGTH,
+  POINT_PURPOSES,
+} from '../identification.js';
 import {
   createHexSchema,
   createRequiredTextSchema,
+  createTextSchema,
   dayKeySchema,
   fullNameSchema,
   idSchema,
@@ -23,10 +30,9 @@ function hasNoDuplicates(values) {
   return new Set(presentValues).size === presentValues.length;
 }
 
-export const serviceLevelSchema = createRequiredTextSchema(40);
-
 const serviceLevelsSchema = z
-  .array(serviceLevelSchema)
+  .array(createTextSchema(MAX_SERVICE_LEVEL_LENGTH))
+  .overwrite((levels) => levels.filter(Boolean))
   .max(MAX_SERVICE_LEVEL_COUNT, 'tooManyServiceLevels')
   .refine(hasNoDuplicates, 'duplicateServiceLevel')
   .default([]);
@@ -103,12 +109,19 @@ export const checkInParamsSchema = pointReferenceSchema.extend({
   ticket: z
     .object({ expiresAt: z.int(), memberId: idSchema.nullish(), signature: createHexSchema(32) })
     .nullish(),
-  serviceLevel: serviceLevelSchema.nullish(),
+  serviceLevel: createRequiredTextSchema(MAX_SERVICE_LEVEL_LENGTH).nullish(),
   direction: z.enum(['in', 'out']).nullish(),
 });
 
 export const markAttendanceSchema = memberReferenceSchema.extend({
   result: z.enum(['admitted', 'excused', 'absent']),
+});
+
+export const countCheckInsSchema = pointReferenceSchema.extend({
+  fromDay: dayKeySchema,
+  toDay: dayKeySchema,
+  result: z.enum(CHECK_IN_RESULTS).nullish(),
+  memberId: idSchema.nullish(),
 });
 
 export const recordExitSchema = pointReferenceSchema.extend({ visitId: idSchema });

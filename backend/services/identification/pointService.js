@@ -1,4 +1,4 @@
-import { tracksOccupancy } from '@tich/domain/identification';
+import { resolvePointSettings, tracksOccupancy } from '@tich/domain/identification';
 import { createPointIndexFields } from '@tich/domain/points';
 import { createId } from '../../utils/ids.js';
 import { recountOccupancy } from './occupancyCounter.js';
@@ -6,13 +6,12 @@ import { getAdministeredPoint, getPointPath } from './pointAccess.js';
 import { writeLiveCodeSecret, writePosterCode } from './pointCodeService.js';
 
 function buildPointFields(fields, status) {
-  const isListedWhenActive = fields.isListed ?? !fields.isMembersOnly;
+  const { acceptsPoster, isListed: isListedWhenActive } = resolvePointSettings(fields);
   return {
     ...fields,
     ...createPointIndexFields(fields),
     capacity: tracksOccupancy(fields.purpose) ? fields.capacity : null,
-    // A photo of a poster can be forwarded to someone who is not there.
-    acceptsPoster: fields.acceptsPoster ?? fields.purpose !== 'attendance',
+    acceptsPoster,
     requiresMatch: fields.requiresMatch ?? false,
     isListedWhenActive,
     isListed: isListedWhenActive && status === 'active',

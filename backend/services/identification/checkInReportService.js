@@ -15,18 +15,28 @@ import { getAdministeredPoint } from './pointAccess.js';
 const BUCKET_COUNT = 12;
 const BUCKET_DURATIONS_MS = [5, 10, 15, 30, 60, 120].map((minutes) => minutes * MINUTE_MS);
 
-async function openToday(context, pointId) {
+function getDayBounds(fromDay, toDay) {
+  return { from: getDayStart(fromDay), before: getDayStart(addDays(toDay, 1)) };
+}
+
+async function authorizeToday(context, pointId) {
   await getAdministeredPoint(context, context.store, pointId);
   const day = getDayKey(context.clock.now());
-  return { pointId, day, from: getDayStart(day), before: getDayStart(addDays(day, 1)) };
+  return { pointId, day, ...getDayBounds(day, day) };
 }
 
 async function countMatches({ store }, definition, values) {
   return (await store.aggregate(definition, values)).count;
 }
 
+export async function countCheckIns(context, { fromDay, toDay, ...filters }) {
+  await getAdministeredPoint(context, context.store, filters.pointId);
+  const values = { ...filters, ...getDayBounds(fromDay, toDay) };
+  return { count: await countMatches(context, pointCheckInsQuery, values) };
+}
+
 export async function getTodaySummary(context, { pointId }) {
-  const today = await openToday(context, pointId);
+  const today = await authorizeToday(context, pointId);
   const { day } = today;
   const [presentCount, excusedCount, absentCount, refusedCount, arrivalCount, insideCount] =
     await Promise.all([
@@ -58,7 +68,7 @@ function planBuckets(today, firstTime, lastTime) {
 
 /** Returns today's arrivals as `[{ from, count }]`, which is empty before the first one. */
 export async function getTodayArrivals(context, { pointId }) {
-  const values = { ...(await openToday(context, pointId)), isArrival: true };
+  const values = { ...(await authorizeToday(context, pointId)), isArrival: true };
   const [[firstArrival], [lastArrival]] = await Promise.all(
     [arrivalsQuery, latestArrivalsQuery].map((definition) =>
       context.store.query(definition, values, { limit: 1 }),

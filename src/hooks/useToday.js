@@ -1,0 +1,46 @@
+import {
+  absentMembersQuery,
+  dayVisitsQuery,
+  occupantsQuery,
+  pointCheckInsQuery,
+} from '@tich/domain/queries/identification';
+import { MINUTE_MS } from '@tich/domain/time';
+import { getRangeBounds } from '../utils/dateRanges.js';
+import { useCallableQuery } from './useCallableQuery.js';
+import { useRefreshOnCheckIn } from './useCheckIns.js';
+import { usePagedQuery } from './usePagedQuery.js';
+
+// Also picks up the change of day, and a colleague's changes to the roster.
+const TODAY_OPTIONS = { pollMs: MINUTE_MS };
+
+const getDayBounds = (day) => getRangeBounds({ fromDay: day, toDay: day });
+
+const QUERY_FACTORY_BY_LIST = {
+  latest: (day) => [pointCheckInsQuery, getDayBounds(day)],
+  refused: (day) => [pointCheckInsQuery, { ...getDayBounds(day), result: 'refused' }],
+  present: (day) => [dayVisitsQuery, { day, result: 'admitted' }],
+  excused: (day) => [dayVisitsQuery, { day, result: 'excused' }],
+  absent: (day) => [absentMembersQuery, { unmarkedOn: day, validOn: day }],
+  inside: () => [occupantsQuery, { direction: 'in' }],
+};
+
+/**
+ * Today's `day` key, `presentCount`, `excusedCount`, `absentCount`, `refusedCount`, `arrivalCount`
+ * and `insideCount`, kept current.
+ */
+export function useTodaySummary(pointId) {
+  const query = useCallableQuery('getTodaySummary', { pointId }, TODAY_OPTIONS);
+  return useRefreshOnCheckIn(pointId, query);
+}
+
+export function useTodayArrivals(pointId) {
+  const query = useCallableQuery('getTodayArrivals', { pointId }, TODAY_OPTIONS);
+  return useRefreshOnCheckIn(pointId, query);
+}
+
+/** Pages through one of the day's lists. `absent` lists members, and the others check-ins. */
+export function useTodayList(pointId, listName, day) {
+  const [definition, values] = QUERY_FACTORY_BY_LIST[listName](day);
+  const query = usePagedQuery(definition, { pointId, ...values }, { pageSize: 50 });
+  return useRefreshOnCheckIn(pointId, query);
+}
