@@ -1,18 +1,23 @@
+import { removeAccents } from '@tich/domain/text';
 import { OTHER_MERCHANTS, PAYMENT_POINTS, TEST_LOGINS } from './neighbourhood.js';
 import { getPastTime } from './pastTime.js';
 
 const OPENING_BALANCES = { payer: 3_000_000, friend: 2_500_000, admin: 1_500_000, issuer: 800_000 };
 
-async function createAccount(backend, key, { fullName, phone }) {
+/** Returns a user whose phone wallet has received `amount` from a bank account in their name. */
+export async function createFundedUser(backend, profile, amount) {
+  const user = await backend.createUser(profile);
+  const sender = { name: removeAccents(profile.fullName).toUpperCase() };
+  await backend.bank.sendIncomingTransfer({ accountNumber: user.walletId, amount, sender });
+  return user;
+}
+
+function createAccount(backend, key, { fullName, phone }) {
   const profile = { fullName, phone, language: 'vi' };
   if (key === 'newcomer') return backend.registerAccount(profile);
-  const amount = OPENING_BALANCES[key];
-  const account = await backend.createUser({
-    ...profile,
-    walletKind: amount ? 'phone' : 'business',
-  });
-  if (amount) await backend.bank.sendIncomingTransfer({ accountNumber: account.walletId, amount });
-  return account;
+  return OPENING_BALANCES[key]
+    ? createFundedUser(backend, profile, OPENING_BALANCES[key])
+    : backend.createUser({ ...profile, walletKind: 'business' });
 }
 
 /** Registers everyone, funds the phone wallets and opens the payment points, a month ago. */

@@ -1,7 +1,6 @@
-import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
-import QRCode from 'qrcode';
-import { DEV_SERVER_URL } from '../devServer.js';
+import { BarcodeDetector } from 'barcode-detector/ponyfill';
 import { getStandIn, setStandIn, subscribeToStandIn } from '../standIns/standInState.js';
+import { createQrModules } from './qrCodes.js';
 
 const FRAME_WIDTH = 480;
 const FRAME_HEIGHT = 960;
@@ -11,10 +10,6 @@ const MIN_MODULE_WIDTH = 2;
 const QUIET_ZONE_MODULE_COUNT = 3;
 
 const getMode = () => getStandIn('camera', 'granted');
-
-export function createQrModules(payload) {
-  return QRCode.create(payload, { errorCorrectionLevel: 'L' }).modules;
-}
 
 function drawCode(context, payload) {
   const modules = createQrModules(payload);
@@ -81,7 +76,6 @@ class CodeRemovingDetector extends BarcodeDetector {
  * the browser's own camera.
  */
 export function installVirtualCamera() {
-  prepareZXingModule({ overrides: { locateFile: () => `${DEV_SERVER_URL}/dev/decoder.wasm` } });
   window.BarcodeDetector = CodeRemovingDetector;
 
   const { mediaDevices, permissions } = navigator;

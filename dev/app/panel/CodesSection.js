@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { createQrModules } from '../browser/virtualCamera.js';
+import { createQrModules, decodeSvg } from '../browser/qrCodes.js';
 import { setStandIn, useStandIn } from '../standIns/standInState.js';
 import { ActionButton, ActionRow, Section } from './controls.js';
 import { useDevQuery } from './useDevQuery.js';
@@ -8,6 +7,16 @@ function showCode(payload) {
   // Throws for text that no QR code can hold.
   createQrModules(payload);
   setStandIn('cameraCode', payload);
+}
+
+async function copyCodeFromScreen() {
+  const svgElements = [...window.frames[0].document.querySelectorAll('svg')];
+  const payloads = await Promise.all(
+    svgElements.filter((svg) => svg.checkVisibility()).map(decodeSvg),
+  );
+  const payload = payloads.findLast(Boolean);
+  if (!payload) throw new Error('The app shows no code now.');
+  setStandIn('pastedCode', payload);
 }
 
 function WaitingCodeNotice() {
@@ -26,7 +35,7 @@ function WaitingCodeNotice() {
 
 export function CodesSection() {
   const codesByGroup = useDevQuery('listCodes') ?? {};
-  const [pastedText, setPastedText] = useState('');
+  const pastedText = useStandIn('pastedCode', '');
   return (
     <>
       <Section title="Any code" hint="Scan shows a code to the phone's simulated camera.">
@@ -35,7 +44,7 @@ export function CodesSection() {
             aria-label="Text of a code"
             placeholder="Paste the text of a code"
             value={pastedText}
-            onChange={(event) => setPastedText(event.target.value)}
+            onChange={(event) => setStandIn('pastedCode', event.target.value)}
           />
           <ActionButton
             label="Scan"
@@ -43,6 +52,12 @@ export function CodesSection() {
             onAction={() => showCode(pastedText)}
           />
         </div>
+        <ActionRow
+          title="The code on the phone's screen"
+          detail="Copies it into the field, to scan it from another login."
+          actionLabel="Copy"
+          onAction={copyCodeFromScreen}
+        />
       </Section>
       {Object.entries(codesByGroup).map(([group, codes]) => (
         <Section key={group} title={group} hint={codes.length === 0 && 'None at the moment.'}>

@@ -14,7 +14,12 @@ export function PhoneSection() {
         label="Network"
         name="network"
         defaultValue="online"
-        options={{ online: 'Online', offline: 'Offline' }}
+        options={{
+          online: 'Online',
+          offline: 'Offline',
+          duplicating: 'Sends twice',
+          losingResponses: 'Loses the answer',
+        }}
       />
       <StandInChoice
         label="Camera"
