@@ -1,14 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { AppError } from '@tich/domain/errors';
 import { transactionsQuery } from '@tich/domain/queries/payment';
 import { MAX_STATEMENT_EXPORT_COUNT } from '@tich/domain/queries/statement';
-import { getPage } from '../services/firestoreService.js';
+import { useTranslation } from 'react-i18next';
 import { callFunction } from '../services/functionsService.js';
+import { readAllPages } from '../services/readAllPages.js';
 import { createStatementHeader, createStatementRow } from '../utils/statementCsv.js';
 import { useCsvExport } from './useCsvExport.js';
-
-// The largest page that the rules allow.
-const EXPORT_PAGE_SIZE = 500;
 
 async function loadStatementRows(filter, t, reportProgress) {
   const { count } = await callFunction('getStatementTotals', filter);
@@ -19,14 +16,10 @@ async function loadStatementRows(filter, t, reportProgress) {
       { maxCount: MAX_STATEMENT_EXPORT_COUNT },
     );
   }
-  const rows = [];
-  let cursor = null;
-  do {
-    const page = await getPage(transactionsQuery, filter, { limit: EXPORT_PAGE_SIZE, cursor });
-    rows.push(...page.items.map((transaction) => createStatementRow(transaction, t)));
-    reportProgress(rows.length < count ? rows.length / count : 1);
-    cursor = page.nextCursor;
-  } while (cursor);
+  const transactions = await readAllPages(transactionsQuery, filter, (readCount) =>
+    reportProgress(readCount < count ? readCount / count : 1),
+  );
+  const rows = transactions.map((transaction) => createStatementRow(transaction, t));
   return [createStatementHeader(t), ...rows];
 }
 

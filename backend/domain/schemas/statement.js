@@ -11,7 +11,7 @@ export const TRANSACTION_TYPES = [
   'reversal',
 ];
 
-const instantSchema = z.iso.datetime('invalidDate').transform((text) => new Date(text));
+const instantSchema = z.iso.datetime('invalidDate').pipe(z.coerce.date().min(0, 'invalidDate'));
 
 /** The optional values of `transactionsQuery`. */
 export const statementFilterSchema = z.object({
