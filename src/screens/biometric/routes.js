@@ -1,1 +1,3 @@
-export const biometricRoutes = [];
+import { EnrollBiometricScreen } from './EnrollBiometricScreen.js';
+
+export const biometricRoutes = [{ name: 'EnrollBiometric', component: EnrollBiometricScreen }];
