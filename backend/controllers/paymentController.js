@@ -1,3 +1,4 @@
+import { PHONE_AUTH_METHODS } from '@tich/domain/proofs';
 import {
   createWalletSchema,
   payParamsSchema,
@@ -5,6 +6,7 @@ import {
 } from '@tich/domain/schemas/payment';
 import { defineRequest } from '../middleware/authorizedRequest.js';
 import { defineCallable } from '../middleware/endpoint.js';
+import { BIOMETRIC_ENDPOINT } from '../services/biometric/endpointSettings.js';
 import { paymentSteps, resolvePayee } from '../services/paymentService.js';
 import { createWallet } from '../services/walletService.js';
 
@@ -19,5 +21,11 @@ export const paymentController = {
     options,
     handle: resolvePayee,
   }),
-  pay: defineRequest({ schema: payParamsSchema, options, ...paymentSteps }),
+  pay: defineRequest({
+    schema: payParamsSchema,
+    authMethods: [...PHONE_AUTH_METHODS, 'cardBiometric'],
+    ...BIOMETRIC_ENDPOINT,
+    options: { ...BIOMETRIC_ENDPOINT.options, ...options },
+    ...paymentSteps,
+  }),
 };
