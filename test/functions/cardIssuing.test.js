@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { APPLICATION_ID, CARD_LEVEL_ID } from '@tich/domain/card/layout';
 import { LINK_SCOPE } from '@tich/domain/card/tapScopes';
+import { countCardsByKeyVersion } from '../../backend/services/card/cardKeys.js';
 import { connectCard } from '../../dev/client/createCardClient.js';
 import { CardEmulator } from '../../dev/standIns/card/CardEmulator.js';
 import { relayPersonalisation } from '../../src/services/card/cardRelay.js';
@@ -137,7 +138,12 @@ describe('master key rotation', () => {
     keyRing.keys.set(2, Buffer.alloc(16, 9));
     keyRing.currentVersion = 2;
     const newerCard = await backend.issueCard();
-    assert.equal((await backend.getCardDocument(newerCard)).masterKeyVersion, 2);
+    assert.deepEqual((await countCardsByKeyVersion(backend.context))[2], {
+      personalising: 0,
+      issued: 1,
+      active: 0,
+      blocked: 0,
+    });
     await assertWorkingCard(olderCard);
 
     keyRing.keys.delete(1);

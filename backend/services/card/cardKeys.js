@@ -1,5 +1,6 @@
 import { hkdfSync } from 'node:crypto';
 import { AppError } from '@tich/domain/errors';
+import { cardsByKeyVersionQuery } from '@tich/domain/queries/card';
 import { diversifyKey } from '../../desfire/keyDiversification.js';
 import { joinBytes } from '../../desfire/primitives.js';
 
@@ -28,4 +29,19 @@ export function deriveIdentityRecordKey(context, card) {
   return Buffer.from(
     hkdfSync('sha256', getMasterKey(context, card), card.nfcUid, 'identityRecord', 32),
   );
+}
+
+/** Returns, for each master key, the number of cards in each status that depend on it. */
+export async function countCardsByKeyVersion({ secrets, store }) {
+  const countsByVersion = {};
+  for (const masterKeyVersion of secrets.cardMasterKeys.keys.keys()) {
+    const counts = {};
+    for (const status of ['personalising', 'issued', 'active', 'blocked']) {
+      counts[status] = (
+        await store.aggregate(cardsByKeyVersionQuery, { masterKeyVersion, status })
+      ).count;
+    }
+    countsByVersion[masterKeyVersion] = counts;
+  }
+  return countsByVersion;
 }

@@ -1,10 +1,10 @@
 import { maskAccountNumber } from '@tich/domain/text';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
-import { Button } from '../../components/Button.js';
 import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
@@ -12,6 +12,7 @@ import { SkeletonList } from '../../components/SkeletonList.js';
 import { radii } from '../../constants/theme.js';
 import { useCardTap } from '../../hooks/useCardTap.js';
 import { useCards } from '../../hooks/useCards.js';
+import { BiometricsSection } from '../biometric/BiometricsSection.js';
 import { CardManagement } from './CardManagement.js';
 import { CardTapSheet } from './CardTapSheet.js';
 import { LinkedCard } from './LinkedCard.js';
@@ -84,6 +85,7 @@ export function CardAndBiometricsScreen({ route }) {
             ) : (
               <LinkOffer isLinking={isLinking} onLink={linkAndSelect} />
             )}
+            <BiometricsSection cards={cards} />
             {card && <CardManagement card={card} onLink={linkAndSelect} />}
           </>
         )}

@@ -11,7 +11,7 @@ import { FormField } from '../../components/FormField.js';
 import { MoneyField } from '../../components/MoneyField.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
-import { QueryState } from '../../components/QueryState.js';
+import { QueryScreen } from '../../components/QueryScreen.js';
 import { Screen } from '../../components/Screen.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useWallets } from '../../hooks/useWallets.js';
@@ -79,10 +79,9 @@ export function CardLimitsScreen({ route }) {
   const query = useWallets({
     select: (wallets) => wallets.find(({ id }) => id === route.params.walletId) ?? null,
   });
-  if (query.data) return <CardLimitsForm wallet={query.data} />;
   return (
-    <Screen title={t('limits.title')}>
-      <QueryState query={query} />
-    </Screen>
+    <QueryScreen title={t('limits.title')} query={query}>
+      {(wallet) => <CardLimitsForm wallet={wallet} />}
+    </QueryScreen>
   );
 }

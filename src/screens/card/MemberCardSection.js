@@ -6,6 +6,7 @@ import { StatusPill } from '../../components/StatusPill.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useCardTap } from '../../hooks/useCardTap.js';
 import { useToast } from '../../hooks/useToast.js';
+import { MemberBiometricsSection } from '../biometric/BiometricsSection.js';
 import { CardBlockRow } from './CardBlockRow.js';
 import { CardTapSheet } from './CardTapSheet.js';
 import { useCardAssignment } from './useCardAssignment.js';
@@ -97,6 +98,7 @@ export function MemberCardSection({ pointId, member }) {
           />
         </Card>
       )}
+      {member.card && <MemberBiometricsSection card={member.card} memberName={member.fullName} />}
       <CardTapSheet cardTap={cardTap} title={member.fullName} />
     </>
   );

@@ -4,6 +4,7 @@ import { CardAndBiometricsScreen } from './CardAndBiometricsScreen.js';
 import { CardCodeScreen } from './CardCodeScreen.js';
 import { CardFaceScreen } from './CardFaceScreen.js';
 import { CardLimitsScreen } from './CardLimitsScreen.js';
+import { CardReaderScreen } from './CardReaderScreen.js';
 import { IssueCardsScreen } from './IssueCardsScreen.js';
 import { MoveMoneyScreen } from './MoveMoneyScreen.js';
 import { TouchCardScreen } from './TouchCardScreen.js';
@@ -18,4 +19,5 @@ export const cardRoutes = [
   { name: 'IssueCards', component: IssueCardsScreen },
   { name: 'CardFace', component: CardFaceScreen },
   { name: 'AssignCards', component: AssignCardsScreen },
+  { name: 'CardReader', component: CardReaderScreen, options: { gestureEnabled: false } },
 ];

@@ -1,13 +1,12 @@
-import { membersQuery as membersDefinition } from '@tich/domain/queries/identification';
 import { useEffect, useState } from 'react';
 import { useCardSequence } from '../../hooks/useCardSequence.js';
-import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { useMembers } from '../../hooks/useMembers.js';
 import { useCardAssignment } from './useCardAssignment.js';
 import { useOutcomeSignal } from './useOutcomeSignal.js';
 
 /** Goes down a point's members, and gives each card that is touched to the next one without. */
 export function useAssignmentQueue(pointId) {
-  const membersQuery = usePagedQuery(membersDefinition, { pointId });
+  const membersQuery = useMembers(pointId);
   const assignCard = useCardAssignment(pointId);
   const signalOutcome = useOutcomeSignal();
   const [startIndex, setStartIndex] = useState(0);

@@ -1,10 +1,10 @@
 import { useAdapters } from '../../hooks/useAdapters.js';
 
 /** Returns a function that signals `success` or `error` to someone who is not looking. */
-export function useOutcomeSignal() {
+export function useOutcomeSignal({ isMuted = false } = {}) {
   const { feedback } = useAdapters();
   return (kind) => {
     feedback.vibrate(kind);
-    feedback.playSound(kind);
+    if (!isMuted) feedback.playSound(kind);
   };
 }
