@@ -1,4 +1,5 @@
-import { pointCheckInsQuery } from '@tich/domain/queries/identification';
+import { IMPORT_BATCH_SIZE } from '@tich/domain/identification';
+import { membersQuery, pointCheckInsQuery } from '@tich/domain/queries/identification';
 import { setRoleByPhone } from '../../backend/services/identification/roleRequestService.js';
 
 export const DEFAULT_IDENTIFICATION_POINT = {
@@ -23,12 +24,24 @@ function createPointClient({ store }, admin, point) {
     return { pointId, ticket, direction, ...choices };
   }
 
+  /** Previews CSV `text` and saves its changes, as the app does. Returns the preview. */
+  async function importRoster(text) {
+    const base64 = Buffer.from(text).toString('base64');
+    const preview = await call('previewRoster', { fileName: 'roster.csv', base64 });
+    for (let offset = 0; offset < preview.changes.length; offset += IMPORT_BATCH_SIZE) {
+      const members = preview.changes.slice(offset, offset + IMPORT_BATCH_SIZE);
+      await call('importMembers', { members });
+    }
+    return preview;
+  }
+
   return {
     ...point,
     admin,
     call,
     getLiveCode,
     createCheckInParams,
+    importRoster,
     update: (changes) => call('updateIdentificationPoint', { ...point, ...changes }),
     getPosterCode: async () =>
       (await store.get(`identificationPoints/${pointId}/codes/poster`)).qrPayload,
@@ -36,6 +49,7 @@ function createPointClient({ store }, admin, point) {
     addMember: ({ fullName, phone }, fields) => call('addMember', { fullName, phone, ...fields }),
     checkIn: async (account, choices, options) =>
       account.sendRequest('checkIn', await createCheckInParams(account, choices), options),
+    listMembers: (filters) => store.query(membersQuery, { pointId, ...filters }, { limit: 1000 }),
     listCheckIns: (filters) =>
       store.query(pointCheckInsQuery, { pointId, ...filters }, { limit: 1000 }),
   };
