@@ -5,8 +5,10 @@ import * as localAuthentication from 'expo-local-authentication';
 import * as secureStore from 'expo-secure-store';
 import { getReactNativePersistence } from 'firebase/auth';
 import { App } from './App.js';
+import { captureAdapter } from './src/adapters/captureAdapter.js';
 import { createConnectivityAdapter } from './src/adapters/connectivityAdapter.js';
 import { createDeviceKeyAdapter } from './src/adapters/deviceKeyAdapter.js';
+import { documentsAdapter } from './src/adapters/documentsAdapter.js';
 import { feedbackAdapter } from './src/adapters/feedbackAdapter.js';
 import { locationAdapter } from './src/adapters/locationAdapter.js';
 import { createNfcAdapter } from './src/adapters/nfcAdapter.js';
@@ -19,9 +21,11 @@ const config = loadConfig();
 initializeFirebase(config, getReactNativePersistence(AsyncStorage));
 
 const adapters = {
+  capture: captureAdapter,
   connectivity: createConnectivityAdapter(config),
   deviceKey: createDeviceKeyAdapter({ secureStore, localAuthentication }),
   deviceName: modelName ?? osName,
+  documents: documentsAdapter,
   feedback: feedbackAdapter,
   location: locationAdapter,
   nfc: createNfcAdapter(),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MIN_AMOUNT } from '@tich/domain/schemas/common';
+import { MAX_AMOUNT, MIN_AMOUNT } from '@tich/domain/schemas/common';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 
@@ -19,6 +19,8 @@ const STEP_BY_KIND = {
   soleAdmin: { icon: 'account-switch-outline', routeName: 'PointAdmins', paramName: 'pointId' },
 };
 
+const clampAmount = (amount) => Math.min(Math.max(amount, MIN_AMOUNT), MAX_AMOUNT);
+
 export function DeletionBlockers({ blockers }) {
   const { t } = useTranslation('profile');
   const navigation = useNavigation();
@@ -32,6 +34,7 @@ export function DeletionBlockers({ blockers }) {
       name: walletKind ? t(`walletKinds.${walletKind}`) : name,
       minimum: MIN_AMOUNT,
     };
+    const params = { [paramName]: blocker[paramName], amount: amount && clampAmount(amount) };
     return (
       <ListRow
         key={`${kind}:${blocker[paramName]}`}
@@ -39,7 +42,7 @@ export function DeletionBlockers({ blockers }) {
         tone="warning"
         title={t(`deletion.blockers.${kind}.title`, values)}
         subtitle={t(`deletion.blockers.${kind}.subtitle`, values)}
-        onPress={() => navigation.navigate(routeName, { [paramName]: blocker[paramName] })}
+        onPress={() => navigation.navigate(routeName, params)}
       />
     );
   }
