@@ -4,7 +4,8 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useState } from 'react';
 import { colors } from '../../../src/constants/theme.js';
-import { useStandIn } from '../standIns/standInState.js';
+import { setStandIn, useStandIn } from '../standIns/standInState.js';
+import { ActionRow } from './controls.js';
 import { Panel } from './Panel.js';
 import './panel.css';
 
@@ -15,6 +16,21 @@ const queryClient = new QueryClient({
 const colorVariables = Object.fromEntries(
   Object.entries(colors).map(([name, value]) => [`--${name}`, value]),
 );
+
+function DirectionsNotice() {
+  const destination = useStandIn('directions');
+  if (!destination) return null;
+  return (
+    <div className="notice" role="status">
+      <ActionRow
+        title="A phone opens its maps app here"
+        detail={`${destination.name} (${destination.lat}, ${destination.lng})`}
+        actionLabel="Close"
+        onAction={() => setStandIn('directions', null)}
+      />
+    </div>
+  );
+}
 
 /** The app in a phone-sized frame, beside the panel or, on a narrow window, under it. */
 export function Workbench() {
@@ -27,6 +43,7 @@ export function Workbench() {
       <div className="workbench" data-panel-open={isPanelOpen} style={colorVariables}>
         <main>
           <iframe key={launchCount} title="Tích" src="/?app" allow="camera; clipboard-write" />
+          <DirectionsNotice />
         </main>
         <Panel />
         <button

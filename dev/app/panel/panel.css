@@ -25,7 +25,13 @@ output,
   font-weight: normal;
 }
 
+main .notice {
+  position: absolute;
+  inset: 80px 24px auto;
+}
+
 main {
+  position: relative;
   display: flex;
   align-items: center;
   padding: 16px 0;

@@ -1,1 +1,7 @@
-export const nearbyRoutes = [];
+import { NearbyPointScreen } from './NearbyPointScreen.js';
+import { NearbyScreen } from './NearbyScreen.js';
+
+export const nearbyRoutes = [
+  { name: 'Nearby', component: NearbyScreen },
+  { name: 'NearbyPoint', component: NearbyPointScreen },
+];
