@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readOneCard, waitUntilEnabled } from '../services/card/cardConnection.js';
 import { relayOwnCard, relayTap, relayWrite } from '../services/card/cardRelay.js';
+import { createTapProof } from '../services/card/tapProof.js';
 import { callFunction } from '../services/functionsService.js';
 import { useAdapters } from './useAdapters.js';
 
@@ -71,11 +72,14 @@ export function useCardTap() {
     return null;
   }
 
+  const readTap = (scope, options) => runExchange((relay) => relayTap(relay, scope, options));
+
   return {
     state,
     cancel,
     runExchange,
-    readTap: (scope, options) => runExchange((relay) => relayTap(relay, scope, options)),
+    readTap,
+    createTapProof: (reading, scope) => createTapProof(reading, () => readTap(scope)),
     selectOwnCard: () => runExchange(relayOwnCard),
     writeCard: (startWrite) => runExchange((relay) => relayWrite(relay, startWrite)),
   };

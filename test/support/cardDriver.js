@@ -15,5 +15,6 @@ export function touchForeignTag(page, tagType) {
 
 /** Returns `card` with what the phone in `page` has written to it. */
 export async function loadCard(page, card) {
-  return new CardEmulator(await page.getStandIn(`nfcCard:${card.uid}`, card.toJSON()));
+  const memory = card.toJSON();
+  return new CardEmulator(await page.getStandIn(`nfcCard:${memory.chipId}`, memory));
 }

@@ -5,7 +5,7 @@ import { getStandIn, onStandInEvent, setStandIn } from './standInState.js';
 // Stand-in state:
 //   nfcAvailability  ready, disabled or unsupported
 //   nfcApduMs        the time that one APDU takes
-//   nfcCard:<uid>    a software card's memory
+//   nfcCard:<chipId> a software card's memory
 // Events:
 //   touchCard        { uid, memory (before its first touch) or tagType, fault, isLeftOn }
 //   removeCard
@@ -30,17 +30,18 @@ const FAULTS = {
   oversized: () => Uint8Array.of(...new Uint8Array(4096), 0x91, 0x00),
 };
 
-function connectSoftwareCard(uid, initialMemory) {
-  const card = new CardEmulator(getStandIn(`nfcCard:${uid}`, initialMemory));
+function connectSoftwareCard(initialMemory) {
+  const key = `nfcCard:${initialMemory.chipId}`;
+  const card = new CardEmulator(getStandIn(key, initialMemory));
   return (apdu) => {
     const response = card.transceive(apdu);
-    setStandIn(`nfcCard:${uid}`, card.toJSON());
+    setStandIn(key, card.toJSON());
     return response;
   };
 }
 
-function connectTag({ uid, memory, tagType, fault, faultyApduIndex = FAULTY_APDU_INDEX }) {
-  const answerApdu = FOREIGN_TAGS[tagType] ?? connectSoftwareCard(uid, memory);
+function connectTag({ memory, tagType, fault, faultyApduIndex = FAULTY_APDU_INDEX }) {
+  const answerApdu = FOREIGN_TAGS[tagType] ?? connectSoftwareCard(memory);
   let apduIndex = 0;
   return (apdu) =>
     FAULTS[fault] && apduIndex++ >= faultyApduIndex ? FAULTS[fault]() : answerApdu(apdu);

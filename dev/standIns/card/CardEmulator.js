@@ -13,6 +13,8 @@ const CLASS_NOT_SUPPORTED = [0x6e, 0x00];
 function createFactoryMemory() {
   const factoryKey = { algorithm: 'des', value: '00'.repeat(8), version: 0 };
   return {
+    // Tells a clone from its original where the dev tools store cards.
+    chipId: bytesToHex(randomBytes(8)),
     uid: `04${bytesToHex(randomBytes(6))}`,
     storageCode: 0x1a,
     freeByteCount: 8192,
@@ -46,6 +48,7 @@ export class CardEmulator {
   /** Returns a card with this one's UID, layout and file contents, and other keys. */
   createClone() {
     const memory = this.toJSON();
+    delete memory.chipId;
     for (const key of Object.values(memory.applications).flatMap(({ keys }) => keys)) {
       key.value = bytesToHex(randomBytes(key.value.length / 2));
     }

@@ -1,3 +1,4 @@
+import { isErrorCode } from '@tich/domain/errors';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState.js';
@@ -5,7 +6,6 @@ import { Screen } from '../../components/Screen.js';
 import { SkeletonList } from '../../components/SkeletonList.js';
 import { useCallableQuery } from '../../hooks/useCallableQuery.js';
 import { useSession } from '../../hooks/useSession.js';
-import { isRefusal } from '../../services/serviceError.js';
 import { CardFailure } from './CardFailure.js';
 import { openCardScan } from './openCardScan.js';
 
@@ -25,7 +25,7 @@ export function CardCodeScreen({ navigation, route }) {
 
   return (
     <Screen title={t('code.title')}>
-      {isRefusal(error) && !isCustomersCard ? (
+      {isErrorCode(error?.code) && !isCustomersCard ? (
         <CardFailure error={error} retry={navigation.goBack} />
       ) : (
         <QueryState

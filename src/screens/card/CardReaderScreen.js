@@ -5,16 +5,17 @@ import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { QueryScreen } from '../../components/QueryScreen.js';
 import { Screen } from '../../components/Screen.js';
+import { useCardReader } from '../../hooks/useCardReader.js';
 import { useIdentificationPoint } from '../../hooks/useIdentificationPoints.js';
 import { usePreference } from '../../hooks/usePreference.js';
 import { useTodaySummary } from '../../hooks/useToday.js';
+import { useBiometricProof } from '../biometric/useBiometricProof.js';
 import { CheckInResultView } from '../identification/CheckInResultView.js';
 import { CardFailure } from './CardFailure.js';
 import { ReaderChoices } from './ReaderChoices.js';
 import { ReaderCodeScanner } from './ReaderCodeScanner.js';
 import { ReaderStatus } from './ReaderStatus.js';
 import { TouchPrompt } from './TouchPrompt.js';
-import { useCardReader } from './useCardReader.js';
 import { useReaderLock } from './useReaderLock.js';
 
 function useSoundAction() {
@@ -50,7 +51,9 @@ function CardReader({ point, isLeaving, onLeave }) {
   const { isMuted, soundAction } = useSoundAction();
   const [choices, setChoices] = useState({ direction: null, serviceLevel: null });
   const [isScanning, setIsScanning] = useState(false);
-  const reader = useCardReader(point, { choices, isMuted, isEnabled: !isLeaving && !isScanning });
+  const biometricProof = useBiometricProof();
+  const isEnabled = !isLeaving && !isScanning;
+  const reader = useCardReader(point, { biometricProof, choices, isMuted, isEnabled });
   const status = <ReaderStatus point={point} summary={useTodaySummary(point.id).data} />;
   const frameProps = {
     title: point.name,
@@ -88,7 +91,7 @@ function CardReader({ point, isLeaving, onLeave }) {
           />
         </Screen>
       )}
-      {reader.prompt}
+      {biometricProof.prompt}
     </>
   );
 }

@@ -9,10 +9,10 @@ import { ListRow } from '../../components/ListRow.js';
 import { PagedList } from '../../components/PagedList.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Screen } from '../../components/Screen.js';
+import { useCardIssuing } from '../../hooks/useCardIssuing.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { CardFailure } from './CardFailure.js';
 import { TouchPrompt } from './TouchPrompt.js';
-import { useCardIssuing } from './useCardIssuing.js';
 
 function IssuingPanel({ issuing: { failure, isReading, progress, outcome }, onOpenFace }) {
   const { t } = useTranslation('card');

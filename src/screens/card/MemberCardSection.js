@@ -4,12 +4,12 @@ import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
+import { useCardAssignment } from '../../hooks/useCardAssignment.js';
 import { useCardTap } from '../../hooks/useCardTap.js';
 import { useToast } from '../../hooks/useToast.js';
 import { MemberBiometricsSection } from '../biometric/BiometricsSection.js';
 import { CardBlockRow } from './CardBlockRow.js';
 import { CardTapSheet } from './CardTapSheet.js';
-import { useCardAssignment } from './useCardAssignment.js';
 import { useCardConfirmation } from './useCardConfirmation.js';
 
 function AssignedCard({ pointId, member, onAssign }) {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
+import { useCardAssignment } from '../../hooks/useCardAssignment.js';
 import { useCardSequence } from '../../hooks/useCardSequence.js';
 import { useMembers } from '../../hooks/useMembers.js';
-import { useCardAssignment } from './useCardAssignment.js';
-import { useOutcomeSignal } from './useOutcomeSignal.js';
+import { useOutcomeSignal } from '../../hooks/useOutcomeSignal.js';
 
 /** Goes down a point's members, and gives each card that is touched to the next one without. */
 export function useAssignmentQueue(pointId) {

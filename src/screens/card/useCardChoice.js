@@ -1,7 +1,6 @@
 import { OWN_PHONE_SCOPE } from '@tich/domain/card/tapScopes';
 import { useState } from 'react';
 import { useCardTap } from '../../hooks/useCardTap.js';
-import { createTapProof } from '../../services/card/tapProof.js';
 import { useBiometricProof } from '../biometric/useBiometricProof.js';
 
 /**
@@ -31,6 +30,6 @@ export function useCardChoice(initialCard) {
       reading?.templates.length > 0
         ? createCardProof({ scope: OWN_PHONE_SCOPE, reading })
         : undefined,
-    tapProof: reading && createTapProof(reading, () => cardTap.readTap(OWN_PHONE_SCOPE)),
+    tapProof: reading && cardTap.createTapProof(reading, OWN_PHONE_SCOPE),
   };
 }

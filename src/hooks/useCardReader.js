@@ -2,13 +2,12 @@ import { CARD_REFUSAL_CODES } from '@tich/domain/card/refusals';
 import { createReaderScope } from '@tich/domain/card/tapScopes';
 import { SECOND_MS } from '@tich/domain/time';
 import { useEffect, useState } from 'react';
-import { useAuthorizedRequest } from '../../hooks/useAuthorizedRequest.js';
-import { useCallableMutation } from '../../hooks/useCallableMutation.js';
-import { useCardSequence } from '../../hooks/useCardSequence.js';
-import { relayTap } from '../../services/card/cardRelay.js';
-import { createTapProof } from '../../services/card/tapProof.js';
-import { createRefusedAnswer } from '../../services/requests/requestDelivery.js';
-import { useBiometricProof } from '../biometric/useBiometricProof.js';
+import { relayTap } from '../services/card/cardRelay.js';
+import { createTapProof } from '../services/card/tapProof.js';
+import { createRefusedAnswer } from '../services/requests/requestDelivery.js';
+import { useAuthorizedRequest } from './useAuthorizedRequest.js';
+import { useCallableMutation } from './useCallableMutation.js';
+import { useCardSequence } from './useCardSequence.js';
 import { useOutcomeSignal } from './useOutcomeSignal.js';
 
 // Nobody may walk in on the green screen of the person before.
@@ -44,9 +43,9 @@ function useOutcome(isMuted) {
  * Checks in card after card at `point`, with the `checkIn` params in `choices`. `outcome` holds
  * the latest card's `answer`, or the `error` of a touch that decided nothing.
  */
-export function useCardReader(point, { choices, isEnabled, isMuted }) {
+export function useCardReader(point, { biometricProof, choices, isEnabled, isMuted }) {
   const { submit, isSubmitting } = useAuthorizedRequest('checkIn');
-  const { createCardProof, createServerProof, prompt } = useBiometricProof();
+  const { createCardProof, createServerProof } = biometricProof;
   const modalityLookup = useCallableMutation('listPrintedCodeModalities', {
     meta: { isReadOnly: true },
   });
@@ -79,7 +78,6 @@ export function useCardReader(point, { choices, isEnabled, isMuted }) {
   return {
     ...useCardSequence({ isEnabled, exchange: checkInByTap, onError: showError }),
     outcome,
-    prompt,
     checkInByCode: (payload) => checkInByCode(payload).catch(showError),
   };
 }

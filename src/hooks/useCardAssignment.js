@@ -1,6 +1,6 @@
 import { createAssignScope } from '@tich/domain/card/tapScopes';
-import { useCallableMutation } from '../../hooks/useCallableMutation.js';
-import { relayTap } from '../../services/card/cardRelay.js';
+import { relayTap } from '../services/card/cardRelay.js';
+import { useCallableMutation } from './useCallableMutation.js';
 
 /** Returns `assignCard(relay, memberId)`, which gives the card on the phone to that member. */
 export function useCardAssignment(pointId) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useCardSequence } from '../../hooks/useCardSequence.js';
-import { useCardIssues } from '../../hooks/useCards.js';
-import { relayPersonalisation } from '../../services/card/cardRelay.js';
+import { relayPersonalisation } from '../services/card/cardRelay.js';
+import { useCardSequence } from './useCardSequence.js';
+import { useCardIssues } from './useCards.js';
 import { useOutcomeSignal } from './useOutcomeSignal.js';
 
 /** Personalises card after card while `isEnabled`. `outcome` is the latest card's, or its `error`. */

@@ -1,4 +1,4 @@
-import { useAdapters } from '../../hooks/useAdapters.js';
+import { useAdapters } from './useAdapters.js';
 
 /** Returns a function that signals `success` or `error` to someone who is not looking. */
 export function useOutcomeSignal({ isMuted = false } = {}) {
