@@ -9,6 +9,7 @@ const COLORS_BY_VARIANT = {
   secondary: { text: 'primary', fill: 'surface', border: 'primary' },
   danger: { text: 'onDark', fill: 'error' },
   text: { text: 'accentText', fill: 'transparent' },
+  plainText: { text: 'primary', fill: 'transparent' },
   dangerText: { text: 'error', fill: 'transparent' },
   inverse: { text: 'primary', fill: 'surface' },
 };

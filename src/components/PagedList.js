@@ -69,50 +69,51 @@ export function PagedList({
   };
 
   return (
-    <FlatList
-      tabIndex={0}
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <ListCell items={items} index={index} getSectionTitle={getSectionTitle}>
-          {renderItem(item, index)}
-        </ListCell>
-      )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {hasData && <StaleDataBanner query={query} />}
-          {header}
-          {/* Adds a gap below the header only when the header has content. */}
-          <View />
-        </View>
-      }
-      ListEmptyComponent={
-        <View style={styles.empty}>{hasData ? empty : <QueryState query={query} />}</View>
-      }
-      ListFooterComponent={
-        canLoadMore ? (
-          <Button
-            variant="text"
-            label={t('actions.loadMore')}
-            isLoading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        ) : null
-      }
-      onEndReached={handleEndReached}
-      onEndReachedThreshold={0.6}
-      refreshing={isRefreshing && isOnline}
-      onRefresh={refreshList}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.list, { marginBottom: -bottomInset }]}
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
-    />
+    <View style={[styles.frame, { marginBottom: -bottomInset }]}>
+      <FlatList
+        tabIndex={0}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <ListCell items={items} index={index} getSectionTitle={getSectionTitle}>
+            {renderItem(item, index)}
+          </ListCell>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {hasData && <StaleDataBanner query={query} />}
+            {header}
+            {/* Adds a gap below the header only when the header has content. */}
+            <View />
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.empty}>{hasData ? empty : <QueryState query={query} />}</View>
+        }
+        ListFooterComponent={
+          canLoadMore ? (
+            <Button
+              variant="text"
+              label={t('actions.loadMore')}
+              isLoading={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          ) : null
+        }
+        onEndReached={handleEndReached}
+        onEndReachedThreshold={0.6}
+        refreshing={isRefreshing && isOnline}
+        onRefresh={refreshList}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // The list takes over the Screen's padding, so that its rows scroll to the shell's edges.
-  list: { flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md },
+  frame: { flex: 1, marginHorizontal: -spacing.lg, marginTop: -spacing.md },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   header: { gap: spacing.md },
   empty: { flexGrow: 1 },

@@ -99,7 +99,7 @@ export function OpenOrderView({ title, query, remainingSeconds, cardPayload }) {
       />
       <View style={styles.links}>
         <Button
-          variant="text"
+          variant="plainText"
           label={t('card.scan')}
           isDisabled={cardPayment.isBusy}
           onPress={() => navigation.navigate('ScanPrintedCard', { orderId: order.id })}

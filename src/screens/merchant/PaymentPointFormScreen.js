@@ -25,7 +25,10 @@ function ArchiveButton({ point, onArchived }) {
   const { t } = useTranslation('merchant');
   const { confirm } = useDialog();
   const { showError } = useToast();
-  const archiving = useCallableMutation('setPaymentPointStatus', { onError: showError });
+  const archiving = useCallableMutation('setPaymentPointStatus', {
+    onSuccess: onArchived,
+    onError: showError,
+  });
   const handlePress = async () => {
     const isConfirmed = await confirm({
       title: t('point.archiveTitle', { name: point.name }),
@@ -33,8 +36,7 @@ function ArchiveButton({ point, onArchived }) {
       confirmLabel: t('point.archiveConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed)
-      archiving.mutate({ pointId: point.id, status: 'archived' }, { onSuccess: onArchived });
+    if (isConfirmed) archiving.mutate({ pointId: point.id, status: 'archived' });
   };
   return (
     <Button

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { createTillScope } from '@tich/domain/card/tapScopes';
 import { calculateFee } from '@tich/domain/fees';
 import { useAdapters } from '../../hooks/useAdapters.js';
+import { useAuthorizedRequest } from '../../hooks/useAuthorizedRequest.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useCardTap } from '../../hooks/useCardTap.js';
+import { useBiometricProof } from '../biometric/useBiometricProof.js';
 import { CardTapSheet } from '../card/CardTapSheet.js';
 
 /**
@@ -17,7 +19,10 @@ export function useCardPayment({ id: orderId, total: amount }, cardPayload) {
   const navigation = useNavigation();
   const { feedback } = useAdapters();
   const cardTap = useCardTap();
+  const { createCardProof, prompt } = useBiometricProof();
+  const charge = useAuthorizedRequest('chargeCard');
   const [error, setError] = useState(null);
+  const scope = createTillScope(orderId);
   const total = amount + calculateFee(amount, 'payment');
 
   const showFailure = (failure) => {
@@ -29,11 +34,16 @@ export function useCardPayment({ id: orderId, total: amount }, cardPayload) {
     onError: showFailure,
   });
 
+  const chargeCard = async (reading) => {
+    const createProof = createCardProof({ scope, reading });
+    const { refusal } = await charge.submit({ orderId, total }, { createProof });
+    if (refusal) showFailure(refusal);
+  };
   const takeCard = async () => {
-    const scope = createTillScope(orderId);
     const reading = await cardTap.readTap(scope, { readsTemplates: true });
     if (!reading) return;
-    start.mutate({ orderId, tap: reading.tap });
+    const onSuccess = ({ nextStep }) => nextStep === 'match' && chargeCard(reading);
+    start.mutate({ orderId, tap: reading.tap }, { onSuccess });
   };
 
   const sendPrintedCode = useEffectEvent((payload) => {
@@ -44,6 +54,11 @@ export function useCardPayment({ id: orderId, total: amount }, cardPayload) {
     if (cardPayload) sendPrintedCode(cardPayload);
   }, [cardPayload]);
 
-  const prompts = <CardTapSheet cardTap={cardTap} title={t('card.customerPays', { total })} />;
-  return { takeCard, error, isBusy: start.isPending, prompts };
+  const prompts = (
+    <>
+      <CardTapSheet cardTap={cardTap} title={t('card.customerPays', { total })} />
+      {prompt}
+    </>
+  );
+  return { takeCard, error, isBusy: start.isPending || charge.isSubmitting, prompts };
 }
