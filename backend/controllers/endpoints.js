@@ -4,7 +4,6 @@ import { biometricController } from './biometricController.js';
 import { cardController } from './cardController.js';
 import { identificationController } from './identificationController.js';
 import { merchantController } from './merchantController.js';
-import { nearbyController } from './nearbyController.js';
 import { paymentController } from './paymentController.js';
 import { profileController } from './profileController.js';
 import { requestController } from './requestController.js';
@@ -17,7 +16,6 @@ export const endpoints = {
   ...cardController,
   ...identificationController,
   ...merchantController,
-  ...nearbyController,
   ...paymentController,
   ...profileController,
   ...requestController,

@@ -6,6 +6,7 @@ export const EXPIRING_COLLECTIONS = [
   'cardWrites',
   'nameEnquiries',
   'oneTimeCodes',
+  'paymentRequests',
   'queues',
   'quotes',
   'rateLimits',
