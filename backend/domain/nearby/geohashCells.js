@@ -54,12 +54,12 @@ export function splitCell(cell) {
   );
 }
 
-/** Returns the few cells, each at least as wide as the circle, that cover it. */
+/** Returns the few cells, each about as wide as the circle, that cover it. */
 export function listCoveringCells(origin, radiusMeters, cells = HEMISPHERES) {
   return cells
     .filter((cell) => getCellDistanceMeters(origin, cell) <= radiusMeters)
     .flatMap((cell) =>
-      getCellHeightMeters(cell) * Math.cos(origin.lat * RADIANS_PER_DEGREE) < 4 * radiusMeters
+      getCellHeightMeters(cell) * Math.cos(origin.lat * RADIANS_PER_DEGREE) < 2 * radiusMeters
         ? [cell]
         : listCoveringCells(origin, radiusMeters, splitCell(cell)),
     );
