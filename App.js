@@ -1,5 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { AdaptersContext } from './src/context/AdaptersContext.js';
 import { UiProvider } from './src/context/UiProvider.js';
@@ -10,9 +10,13 @@ import { LaunchScreen } from './src/screens/account/LaunchScreen.js';
 
 function SessionSwitch() {
   const claims = useClaims();
+  const [wasSignedIn, setWasSignedIn] = useState(false);
+  if (claims && !wasSignedIn) setWasSignedIn(true);
+
   if (claims === undefined) return <LaunchScreen />;
+  if (claims === null) return <SignedOutApp wasSignedIn={wasSignedIn} />;
   // The key gives each sign-in its own query cache and navigation state.
-  return claims ? <SignedInApp key={claims.deviceId} claims={claims} /> : <SignedOutApp />;
+  return <SignedInApp key={claims.deviceId} claims={claims} />;
 }
 
 function watchForeground() {

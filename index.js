@@ -12,6 +12,7 @@ import { documentsAdapter } from './src/adapters/documentsAdapter.js';
 import { feedbackAdapter } from './src/adapters/feedbackAdapter.js';
 import { locationAdapter } from './src/adapters/locationAdapter.js';
 import { createNfcAdapter } from './src/adapters/nfcAdapter.js';
+import { mapsAdapter } from './src/adapters/mapsAdapter.js';
 import { scannerAdapter } from './src/adapters/scannerAdapter.js';
 import { sharingAdapter } from './src/adapters/sharingAdapter.js';
 import { loadConfig } from './src/config/loadConfig.js';
@@ -28,6 +29,7 @@ const adapters = {
   documents: documentsAdapter,
   feedback: feedbackAdapter,
   location: locationAdapter,
+  maps: mapsAdapter,
   nfc: createNfcAdapter(),
   scanner: scannerAdapter,
   sharing: sharingAdapter,

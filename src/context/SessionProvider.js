@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useLanguage } from '../hooks/useLanguage.js';
+import { useMemo } from 'react';
 import { useSessionProfile } from '../hooks/useSessionProfile.js';
 import { SessionContext } from './SessionContext.js';
 
@@ -7,12 +6,6 @@ import { SessionContext } from './SessionContext.js';
 export function SessionProvider({ claims, renderFallback, children }) {
   const profile = useSessionProfile(claims);
   const user = profile.data?.status === 'active' ? profile.data : null;
-
-  const { changeLanguage } = useLanguage();
-  const applyLanguage = useEffectEvent((language) => changeLanguage(language));
-  useEffect(() => {
-    if (user?.language) applyLanguage(user.language);
-  }, [user?.language]);
 
   const session = useMemo(
     () =>

@@ -9,9 +9,9 @@ const THEME = {
 
 const DOCUMENT_TITLE = { formatter: () => 'Tích' };
 
-export function NavigationRoot({ children }) {
+export function NavigationRoot({ initialState, children }) {
   return (
-    <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer theme={THEME} documentTitle={DOCUMENT_TITLE} initialState={initialState}>
       <OverlayHost>{children}</OverlayHost>
     </NavigationContainer>
   );

@@ -5,11 +5,11 @@ import { createQueryClient } from '../services/queryCache.js';
 import { NavigationRoot } from './NavigationRoot.js';
 import { RouteStack } from './RouteStack.js';
 
-export function SignedOutApp() {
+export function SignedOutApp({ wasSignedIn }) {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <NavigationRoot>
+      <NavigationRoot initialState={{ routes: [{ name: 'SignIn', params: { wasSignedIn } }] }}>
         <RouteStack routes={accountRoutes} />
       </NavigationRoot>
     </QueryClientProvider>

@@ -89,7 +89,7 @@ test('a revoked phone signs out by itself', async ({ backend, openApp }) => {
   await getButton(page.getByRole('dialog'), 'Sign out').click();
 
   await expect(page.getByText('No other device is signed in')).toBeVisible();
-  await expect(getButton(otherPage, 'Send code')).toBeVisible();
+  await expect(otherPage.getByText('This phone has been signed out.')).toBeVisible();
 });
 
 test("a user lifts their own freeze, and not the operator's", async ({ backend, openApp }) => {

@@ -111,8 +111,8 @@ export async function listPinResets(context) {
     latestRequestTime: context.clock.now(),
   })) {
     const reset = await describeReset(context, context.store, user);
-    if (reset.status !== 'none')
-      resets.push({ phone: user.phone, fullName: user.fullName, ...reset });
+    const { phone, fullName, language } = user;
+    if (reset.status !== 'none') resets.push({ phone, fullName, language, ...reset });
   }
   return resets;
 }

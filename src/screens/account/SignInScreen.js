@@ -8,6 +8,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requestCodeSchema } from '@tich/domain/schemas/account';
 import { AppText } from '../../components/AppText.js';
+import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormField } from '../../components/FormField.js';
@@ -17,7 +18,7 @@ import { SignInHero } from './SignInHero.js';
 
 const resolver = zodResolver(requestCodeSchema.pick({ phone: true }));
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation('account');
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -46,6 +47,7 @@ export function SignInScreen({ navigation }) {
             <AppText role="heading" aria-level={2} variant="title">
               {t('signIn.title')}
             </AppText>
+            {route.params?.wasSignedIn && <Banner icon="logout" message={t('signIn.signedOut')} />}
             <AppText color="textMuted">{t('signIn.message')}</AppText>
             <FormField
               control={control}

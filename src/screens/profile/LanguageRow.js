@@ -4,22 +4,28 @@ import { LANGUAGES } from '@tich/domain/schemas/common';
 import { ListRow } from '../../components/ListRow.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { useDocumentUpdate } from '../../hooks/useDocumentUpdate.js';
+import { useLanguage } from '../../hooks/useLanguage.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useToast } from '../../hooks/useToast.js';
 
-/** Saves the language to the profile, which the session applies on every signed-in phone. */
+/** The language is this phone's, so it changes offline too. The profile's copy is for the staff. */
 export function LanguageRow() {
   const { t } = useTranslation('profile');
-  const { showError } = useToast();
+  const { language, changeLanguage } = useLanguage();
   const { user } = useSession();
   const [isOpen, setIsOpen] = useState(false);
-  const { mutate } = useDocumentUpdate(`users/${user.id}`, { onError: showError });
+  const update = useDocumentUpdate(`users/${user.id}`);
+
+  function selectLanguage(nextLanguage) {
+    changeLanguage(nextLanguage);
+    update.mutate({ language: nextLanguage });
+  }
+
   return (
     <>
       <ListRow
         icon="web"
         title={t('language')}
-        subtitle={t(`account:languages.${user.language}`)}
+        subtitle={t(`account:languages.${language}`)}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet
@@ -27,8 +33,8 @@ export function LanguageRow() {
         onClose={() => setIsOpen(false)}
         title={t('language')}
         options={LANGUAGES.map((value) => ({ value, label: t(`account:languages.${value}`) }))}
-        value={user.language}
-        onChange={(language) => mutate({ language })}
+        value={language}
+        onChange={selectLanguage}
       />
     </>
   );
