@@ -1,13 +1,27 @@
 import { createConnectivityAdapter } from '../../src/adapters/connectivityAdapter.js';
+import { createCaptureStandIn } from './standIns/captureStandIn.js';
+import { createDeviceKeyStandIn } from './standIns/deviceKeyStandIn.js';
+import { createDocumentsStandIn } from './standIns/documentsStandIn.js';
+import { createFeedbackStandIn } from './standIns/feedbackStandIn.js';
+import { createLocationStandIn } from './standIns/locationStandIn.js';
+import { createMapsStandIn } from './standIns/mapsStandIn.js';
+import { createNfcStandIn } from './standIns/nfcStandIn.js';
+import { createScannerStandIn } from './standIns/scannerStandIn.js';
+import { createSharingStandIn } from './standIns/sharingStandIn.js';
 
-const standInModules = require.context('./standIns', false, /StandIn\.js$/);
-
+/** The counterpart of the `adapters` in the production entry. */
 export function createDevAdapters(config) {
-  const adapters = { connectivity: createConnectivityAdapter(config), deviceName: 'Browser' };
-  for (const fileName of standInModules.keys()) {
-    const [, initial, rest] = fileName.match(/(\w)(\w+)StandIn/);
-    const createStandIn = standInModules(fileName)[`create${initial.toUpperCase()}${rest}StandIn`];
-    adapters[initial + rest] = createStandIn();
-  }
-  return adapters;
+  return {
+    capture: createCaptureStandIn(),
+    connectivity: createConnectivityAdapter(config),
+    deviceKey: createDeviceKeyStandIn(),
+    deviceName: 'Browser',
+    documents: createDocumentsStandIn(),
+    feedback: createFeedbackStandIn(),
+    location: createLocationStandIn(),
+    maps: createMapsStandIn(),
+    nfc: createNfcStandIn(),
+    scanner: createScannerStandIn(),
+    sharing: createSharingStandIn(),
+  };
 }

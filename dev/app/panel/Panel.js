@@ -1,24 +1,25 @@
 import { useState } from 'react';
 import { Logo } from '../../../src/components/Logo.js';
 import { AccountsSection } from './AccountsSection.js';
+import { BankSection } from './BankSection.js';
+import { BiometricSection } from './BiometricSection.js';
+import { CardsSection } from './CardsSection.js';
 import { ChecksSection } from './ChecksSection.js';
 import { ClockSection } from './ClockSection.js';
 import { CodesSection } from './CodesSection.js';
+import { IdentificationSection } from './IdentificationSection.js';
 import { InboxSection } from './InboxSection.js';
 import { PhoneSection } from './PhoneSection.js';
 
 const SECTIONS_BY_TAB = {
   Accounts: [AccountsSection, InboxSection],
   Scan: [CodesSection],
+  Cards: [CardsSection, BiometricSection],
+  Bank: [BankSection],
+  Points: [IdentificationSection],
   Phone: [PhoneSection, ClockSection],
   Checks: [ChecksSection],
 };
-
-const sectionModules = require.context('.', false, /Section\.js$/);
-SECTIONS_BY_TAB.More = sectionModules
-  .keys()
-  .map((fileName) => sectionModules(fileName)[fileName.slice(2, -3)])
-  .filter((section) => !Object.values(SECTIONS_BY_TAB).flat().includes(section));
 
 export function Panel() {
   const [activeTab, setActiveTab] = useState('Accounts');

@@ -1,4 +1,6 @@
-button {
+/* The app's frame loads this file too, so no selector may match outside .workbench. */
+
+:where(.workbench) button {
   min-height: 34px;
   padding: 0 14px;
   border: 0;
@@ -8,21 +10,21 @@ button {
   font-size: 12px;
   cursor: pointer;
 }
-button:hover:enabled {
+:where(.workbench) button:hover:enabled {
   filter: brightness(0.94);
 }
-button:disabled {
+:where(.workbench) button:disabled {
   background: var(--divider);
   color: var(--textMuted);
   cursor: default;
 }
-button[aria-pressed='true'],
-button[aria-selected='true'] {
+:where(.workbench) button[aria-pressed='true'],
+:where(.workbench) button[aria-selected='true'] {
   background: var(--primary);
   color: var(--onDark);
 }
 
-input {
+:where(.workbench) input {
   flex: 1;
   min-width: 0;
   height: 36px;
@@ -31,13 +33,13 @@ input {
   border-radius: 18px;
   font: inherit;
 }
-output {
+:where(.workbench) output {
   color: var(--accentText);
   font-size: 20px;
   letter-spacing: 2px;
   user-select: all;
 }
-[role='alert'] {
+:where(.workbench) [role='alert'] {
   flex-basis: 100%;
   color: var(--error);
 }

@@ -1,3 +1,5 @@
+/* The app's frame loads this file too, so no selector may match outside .workbench. */
+
 .workbench {
   display: flex;
   flex: 1;
@@ -16,28 +18,28 @@
   margin: 0;
 }
 
-h1,
-h2,
-button,
-output,
+:where(.workbench) h1,
+:where(.workbench) h2,
+:where(.workbench) button,
+:where(.workbench) output,
 .title {
   font-family: Montserrat_700Bold, sans-serif;
   font-weight: normal;
 }
 
-main .notice {
+:where(.workbench) main .notice {
   position: absolute;
   inset: 80px 24px auto;
 }
 
-main {
+:where(.workbench) main {
   position: relative;
   display: flex;
   align-items: center;
   padding: 16px 0;
 }
 
-main iframe {
+:where(.workbench) main iframe {
   width: 410px;
   height: 100%;
   max-height: 864px;
@@ -65,20 +67,20 @@ main iframe {
   font-size: 18px;
 }
 
-[role='tablist'] {
+:where(.workbench) [role='tablist'] {
   display: flex;
   padding: 4px;
   border-radius: 24px;
   background: var(--surface);
 }
-[role='tab'] {
+:where(.workbench) [role='tab'] {
   flex: auto;
   min-height: 38px;
   padding: 0 6px;
   background: none;
   color: var(--textMuted);
 }
-[role='tabpanel'] {
+:where(.workbench) [role='tabpanel'] {
   display: flex;
   flex-direction: column;
   gap: 12px;
@@ -92,11 +94,11 @@ main iframe {
 }
 
 @media (width < 880px) {
-  main {
+  :where(.workbench) main {
     flex: 1;
     padding: 0;
   }
-  main iframe {
+  :where(.workbench) main iframe {
     width: 100%;
     max-height: none;
     border: 0;
