@@ -6,6 +6,7 @@ import { encodeTlv } from '@tich/domain/qr/tlv';
 // Each row is: currency, country, template tag, and the template's sub-tags from 00.
 // prettier-ignore
 const LAYOUT_BY_SCHEME = {
+  napasCard: (account) => ['VND', 'VN', '38', ['A000000727', encodeTlv([['00', '970407'], ['01', account]]), 'QRIBFTTC']],
   vnpay: (account) => ['VND', 'VN', '26', ['A000000775', account]],
   promptpay: (account) => ['THB', 'TH', '29', ['A000000677010111', account]],
   paynow: (account) => ['SGD', 'SG', '26', ['SG.PAYNOW', '2', account]],

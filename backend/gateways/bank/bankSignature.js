@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { MINUTE_MS } from '@tich/domain/time';
 
-export const SIGNATURE_LIFETIME_MS = 5 * MINUTE_MS;
+const SIGNATURE_LIFETIME_MS = 5 * MINUTE_MS;
 
 /** A webhook's URL depends on the deployment, so its signature covers this text in its place. */
 export const WEBHOOK_SCOPE = 'WEBHOOK';

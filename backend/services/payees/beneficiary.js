@@ -1,4 +1,5 @@
 import { describeBankAccount } from '@tich/domain/bankAccounts';
+import { MAX_NOTE_LENGTH } from '@tich/domain/schemas/payment';
 import { SCHEME_NAMES } from '@tich/domain/schemeNames';
 import { maskAccountNumber } from '@tich/domain/text';
 
@@ -38,5 +39,7 @@ export function getCodeFeeKind(code) {
 
 /** Returns the contract's payout instruction, without the amount and the expiry. */
 export function createPayoutInstruction(beneficiary, { payer, payerFields: { note } }) {
-  return { type: 'payout', beneficiary, senderName: payer.fullName, ...(note && { note }) };
+  // A note that comes from a link can be longer than a typed one.
+  const boundedNote = [...(note ?? '')].slice(0, MAX_NOTE_LENGTH).join('');
+  return { type: 'payout', beneficiary, senderName: payer.fullName, note: boundedNote };
 }

@@ -13,9 +13,7 @@ import { findExchangeFailure } from './quotes.js';
 export const NO_ANSWER = Symbol('no answer');
 
 function findOutsideAccount({ links, credits }, { beneficiary, linkId, creditId }) {
-  const account = beneficiary ?? links.get(linkId) ?? credits.get(creditId)?.entry;
-  if (!account) throw new BankRefusal('invalidRequest', 400);
-  return account.accountNumber;
+  return (beneficiary ?? links.get(linkId) ?? credits.get(creditId)?.entry)?.accountNumber;
 }
 
 /** The reasons that depend on when the instruction arrives. */
@@ -27,7 +25,7 @@ function findArrivalFailure(bank, instruction) {
 function findExecutionFailure({ books, links, credits }, { instruction, behavior, entry }) {
   const credit = credits.get(instruction.creditId);
   if (credit?.report.status === 'reversed') return 'creditReversed';
-  if (behavior.transfer === 'refusing') return 'declined';
+  if (behavior.transfer === 'refusing' || !entry.accountNumber) return 'declined';
   if (instruction.linkId && links.get(instruction.linkId).status !== 'active') return 'linkRevoked';
   return books.getAccount(entry.accountNumber).balance < entry.amount && entry.amount > 0
     ? 'insufficientFunds'

@@ -4,7 +4,7 @@ const pressButton = (page, name) => page.getByRole('button', { name, exact: true
 export async function enterBankAccount(page, accountNumber) {
   await page.getByRole('button', { name: /^Bank:/ }).click();
   await page.getByRole('textbox', { name: 'Search' }).fill('ngoai thuong');
-  await page.getByRole('radio', { name: /Vietcombank/ }).click();
+  await page.getByRole('radio', { name: /^Vietcombank/ }).click();
   await page.getByRole('textbox', { name: 'Account number' }).fill(accountNumber);
   await pressButton(page, 'Continue');
 }

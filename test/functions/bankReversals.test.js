@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { listBankingDeletionBlockers } from '../../backend/services/banking/bankingDeletion.js';
+import { auditLedger } from '../../backend/services/ledgerAuditService.js';
+import { freezeWallet } from '../../backend/services/walletService.js';
+import { assertRefused } from '../support/assertions.js';
+import {
+  closeEmptyWallet,
+  createBankFundedUser,
+  createBankPayee,
+  createIndebtedUser,
+} from '../support/bankFixtures.js';
+import { startBankingBackend } from '../support/startBankingBackend.js';
+
+const backend = await startBankingBackend();
+const { bank, store, context } = backend;
+
+async function getWalletState(walletId) {
+  const [{ balance, frozenBy }, receivable] = await store.getAll([
+    `wallets/${walletId}`,
+    `receivables/${walletId}`,
+  ]);
+  return { balance, frozenBy, owedAmount: receivable?.amount ?? 0 };
+}
+
+async function payOutWholeBalance() {
+  const user = await createBankFundedUser(backend, { balance: 100_030 });
+  const { target } = createBankPayee();
+  const { result } = await user.pay({ walletId: user.walletId, target, amount: 100_000 });
+  return { user, payment: result.transaction };
+}
+
+test('the shortfall of a reversal is a receivable, which later money pays off', async () => {
+  const user = await createIndebtedUser(backend);
+  const { walletId, bankAccountId } = user;
+  assert.deepEqual(await getWalletState(walletId), {
+    balance: 0,
+    frozenBy: ['receivable'],
+    owedAmount: 80_024,
+  });
+  assert.equal((await auditLedger(context)).accountBalances.receivables, -80_024);
+  assert.deepEqual(await listBankingDeletionBlockers(context, store, user.uid), [
+    { kind: 'receivable', walletId, amount: 80_024 },
+  ]);
+
+  await bank.sendIncomingTransfer({ accountNumber: walletId, amount: 30_000 });
+  await assertRefused(
+    user.sendRequest('withdraw', { walletId, bankAccountId, amount: 30_000 }),
+    'walletFrozen',
+  );
+  await backend.runJob('collectReceivables');
+  assert.deepEqual(await getWalletState(walletId), {
+    balance: 0,
+    frozenBy: ['receivable'],
+    owedAmount: 50_024,
+  });
+
+  await user.sendRequest('deposit', { walletId, bankAccountId, amount: 60_000 });
+  await bank.runPendingTasks();
+  assert.deepEqual(await getWalletState(walletId), { balance: 9_976, frozenBy: [], owedAmount: 0 });
+  assert.equal((await auditLedger(context)).accountBalances.receivables, 0);
+  const rows = await backend.listTransactions(user.uid);
+  assert.equal(
+    rows.reduce((sum, row) => sum + row.moneyIn - row.moneyOut, 0),
+    9_976,
+  );
+});
+
+test("paying a receivable leaves the operator's freeze in place", async () => {
+  const { walletId } = await createIndebtedUser(backend);
+  await freezeWallet(store, walletId, 'operator');
+  await bank.sendIncomingTransfer({ accountNumber: walletId, amount: 80_024 });
+  await backend.runJob('collectReceivables');
+  assert.deepEqual(await getWalletState(walletId), {
+    balance: 0,
+    frozenBy: ['operator'],
+    owedAmount: 0,
+  });
+});
+
+test("a reversal of a point's credit takes back what the merchant got, and cancels the fee", async () => {
+  const { walletId, point } = await backend.createMerchant();
+  const { creditId } = await bank.sendIncomingTransfer({ accountNumber: point.id, amount: 30_000 });
+  await bank.reverseTransfer({ reference: creditId });
+  assert.deepEqual(await getWalletState(walletId), { balance: 0, frozenBy: [], owedAmount: 0 });
+});
+
+test('a reversed payout comes back with its fee, as a row that names the payment', async () => {
+  const { user, payment } = await payOutWholeBalance();
+  await bank.reverseTransfer(payment);
+
+  const [reversal] = await backend.listTransactions(user.uid, { type: 'reversal' });
+  assert.deepEqual([reversal.moneyIn, reversal.originalTransactionId], [100_030, payment.id]);
+  assert.deepEqual((await store.get(`transactions/${payment.id}`)).reversedAt, backend.clock.now());
+});
+
+test("a reversed payout from a closed wallet goes to the owner's other wallet", async () => {
+  const { user, payment } = await payOutWholeBalance();
+  const otherWallet = await user.call('createWallet', { kind: 'business' });
+  await closeEmptyWallet(backend, user.walletId);
+  await bank.reverseTransfer(payment);
+  assert.equal(await backend.getBalance(otherWallet.id), 100_030);
+});
+
+test('a reversed payout of a user without a wallet is held for the operator', async () => {
+  const { user, payment } = await payOutWholeBalance();
+  await closeEmptyWallet(backend, user.walletId);
+  await bank.reverseTransfer(payment);
+  const { ownerId, amount } = await store.get(`unclaimedFunds/${payment.reference}`);
+  assert.deepEqual([ownerId, amount], [user.uid, 100_030]);
+});
