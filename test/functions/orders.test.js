@@ -7,9 +7,7 @@ import { COFFEE_LINES, createShop } from '../support/merchantFixtures.js';
 import { startTestBackend } from '../support/startTestBackend.js';
 
 const backend = await startTestBackend();
-after(async () => {
-  await assertLedgerBalanced(backend).finally(backend.stop);
-});
+after(() => assertLedgerBalanced(backend).finally(backend.stop));
 
 const getStoredStatus = async (order) => (await backend.store.get(`orders/${order.id}`)).status;
 

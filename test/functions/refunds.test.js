@@ -7,9 +7,7 @@ import { createShop } from '../support/merchantFixtures.js';
 import { startCardBackend } from '../support/startCardBackend.js';
 
 const backend = await startCardBackend();
-after(async () => {
-  await assertLedgerBalanced(backend).finally(backend.stop);
-});
+after(() => assertLedgerBalanced(backend).finally(backend.stop));
 
 test('a partial refund moves its amount without a fee, and both sides link it', async () => {
   const { merchant, payer, makeSale, refundSale } = await createShop(backend);

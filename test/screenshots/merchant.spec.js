@@ -7,7 +7,9 @@ import {
   openTill,
   pressButton,
 } from '../support/browser/merchantPages.js';
+import { touchCard } from '../support/cardDriver.js';
 import { createShop } from '../support/merchantFixtures.js';
+import { createCardHolder } from '../support/tillFixtures.js';
 import { captureScreen } from './captureScreen.js';
 
 async function captureWithText(page, name, expectedText, options) {
@@ -99,4 +101,29 @@ test('statement and refund', async ({ backend, openApp }) => {
   await captureWithText(page, 'refunded-payment', '10,000 ₫ refunded', { height: 1100 });
   await pressButton(page, 'Refund');
   await captureWithText(page, 'refund', 'A refund has no fee');
+});
+
+test('card payments', async ({ backend, openApp }) => {
+  const shop = await createShop(backend);
+  const holder = await createCardHolder(backend);
+  await shop.createOrder();
+  const till = await openApp(shop.merchant);
+  await openOrder(till);
+  await pressButton(till, 'Scan card’s QR');
+  await captureWithText(till, 'scan-printed-card', 'Point at the code printed');
+  await pressButton(till, 'Close');
+  await pressButton(till, 'Take a card');
+  await captureWithText(till, 'take-card', 'The customer pays');
+  await touchCard(till, holder.card);
+  await captureWithText(till, 'waiting-for-holder', 'Ask the customer to open Tích');
+
+  const phone = await openApp(holder);
+  await captureWithText(phone, 'approval', 'Approve this card payment?');
+  await pressButton(phone, 'Decline');
+  await captureWithText(till, 'declined', 'was declined');
+
+  const scanner = await openApp(shop.merchant);
+  await scanner.getByRole('tab', { name: 'Scan' }).click();
+  await scanner.scan(holder.printedQr);
+  await captureWithText(scanner, 'charge-printed-card', 'Choose the point');
 });

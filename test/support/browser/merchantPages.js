@@ -23,3 +23,25 @@ export async function fillOrderLine(page, lineNumber, { product, qty, unitPrice 
   await fillField(line, 'Unit price', String(unitPrice));
   return line;
 }
+
+/** Opens the point's only open order. */
+export async function openOrder(page) {
+  await openTill(page);
+  await pressButton(page, /^Order \d/);
+}
+
+/** Submits the New order screen, and returns the order once its code is shown. */
+export async function submitOrder(page) {
+  const [response] = await Promise.all([
+    page.waitForResponse(/createOrder$/),
+    pressButton(page, 'Create order'),
+  ]);
+  await page.getByRole('img', { name: 'QR code of this order' }).waitFor();
+  return (await response.json()).result;
+}
+
+export async function createAmountOrder(page, amount) {
+  await page.getByRole('tab', { name: 'Amount only' }).click();
+  await fillField(page, 'Amount', String(amount));
+  return submitOrder(page);
+}
