@@ -3,6 +3,17 @@ import { convertSnapshot } from './documents.js';
 import { createReader } from './reader.js';
 import { createWriter } from './writer.js';
 
+const GRPC_ABORTED = 10;
+
+/**
+ * When contention aborts a transaction, its other reads find it closed. The SDK retries that under
+ * one wording only, "transaction has expired", so the other is reported as the abort that it is.
+ */
+function reportClosureAsAbort(error) {
+  if (error.details === 'Transaction is invalid or closed.') error.code = GRPC_ABORTED;
+  throw error;
+}
+
 /**
  * Runs one attempt of `work` in `firestoreTransaction`.
  *
@@ -15,13 +26,15 @@ export async function runTransactionAttempt(firestore, firestoreTransaction, wor
   const postedLines = [];
   const loader = new DataLoader(async (paths) => {
     const references = paths.map((path) => firestore.doc(path));
-    return (await firestoreTransaction.getAll(...references)).map(convertSnapshot);
+    return (await firestoreTransaction.getAll(...references).catch(reportClosureAsAbort)).map(
+      convertSnapshot,
+    );
   });
 
   const result = await work({
     ...createReader(firestore, {
       getDocument: (path) => loader.load(path),
-      runQuery: (query) => firestoreTransaction.get(query),
+      runQuery: (query) => firestoreTransaction.get(query).catch(reportClosureAsAbort),
     }),
     ...createWriter(firestore, (write) => {
       writes.push(write);

@@ -115,7 +115,13 @@ export async function checkFinalState(backend, world, log) {
     ).length,
     ledgerDifference,
     requestCountByOutcome: Object.fromEntries(
-      [...countBy(requests, ({ action, finalAnswer }) => `${action}.${finalAnswer.state}`)].sort(),
+      [
+        ...countBy(
+          requests,
+          ({ action, finalAnswer }) =>
+            `${action}.${finalAnswer.refusal?.code ?? finalAnswer.state}`,
+        ),
+      ].sort(),
     ),
     violations: [
       ...findings.map(

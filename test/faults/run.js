@@ -19,6 +19,11 @@ const { seed, operations, without } = z
   })
   .parse({ ...values });
 
+// The backend logs each injected fault and each failed request to the bank.
+const printError = console.error;
+console.error = (line) => String(line).includes('InjectedFault') || printError(line);
+console.warn = () => {};
+
 // The hook must be in place before the backend is imported.
 if (without) register('./removeSafeguard.js', import.meta.url, { data: without });
 const { runFaultScenario } = await import('./runFaultScenario.js');

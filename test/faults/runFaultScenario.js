@@ -34,7 +34,7 @@ const OPERATION_MIX = [
 ].flatMap(([weight, operation]) => Array(weight).fill(operation));
 
 function moveClock({ backend: { clock }, chooser, faults }) {
-  clock.advance(SECOND_MS / 2);
+  clock.advance(SECOND_MS / 10);
   if (!chooser.chooseBoolean(0.004)) return;
   faults.countFault('clockMoved');
   clock.advance(chooser.chooseItem([-5 * SECOND_MS, MINUTE_MS, 16 * MINUTE_MS, 9 * HOUR_MS]));
@@ -94,6 +94,10 @@ export async function runFaultScenario({ seed, operationCount }) {
   try {
     const world = await createWorld(backend, scale);
     const log = { requests: [], credits: world.openingCredits, successorByWalletId: new Map() };
+    // A card pays by a biometric match only at a merchant whom its holder has approved.
+    for (let count = world.idleCardHolders.length; count > 0; count -= 1) {
+      await cardOperations.approveCardPayment({ backend, world, faults, log, chooser });
+    }
     faults.setEnabled(true);
     await runOperations(
       { backend, world, faults, log },
