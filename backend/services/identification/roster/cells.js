@@ -18,8 +18,13 @@ export function isPlaceholder(cell) {
   return PLACEHOLDER_PATTERN.test(cell);
 }
 
+/** Strips the "1." or "-" that starts a line of a typed list. */
+export function removeListMarker(cell) {
+  return cell.replace(/^(?:\d{1,5}[.)/]|[-•*]) ?(?=\p{L})/u, '');
+}
+
 export function isNameLike(cell) {
-  return /^\p{L}[\p{L}\p{M} '’.-]*$/u.test(cell);
+  return /^\p{L}[\p{L}\p{M} '’.-]*$/u.test(removeListMarker(cell));
 }
 
 /** Returns E.164, or null. A cell with words, such as "0912345678 (mẹ)", is not the member's. */

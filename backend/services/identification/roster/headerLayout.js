@@ -4,20 +4,25 @@ import { classifyHeading, countHeadings, isRelativeHeading } from './headings.js
 
 export const HEADER_SEARCH_ROW_COUNT = 50;
 
+const NAME_FIELDS = ['fullName', 'familyName', 'middleName', 'givenName'];
+
+const isOneWord = (cell) => !cell.includes(' ');
+const isKnownHeading = (cell) => classifyHeading(cell) !== null || isRelativeHeading(cell);
+
 /**
  * Whether two rows form one header: `upperRow` has a merged cell, which reads as a heading followed
  * by empty cells, and `lowerRow` has a heading under one of those.
  */
 function isTwoRowHeader(upperRow = [], lowerRow = []) {
-  const hasUpperHeading = upperRow.some((cell) => classifyHeading(cell) ?? isRelativeHeading(cell));
+  // A given name such as Ba reads as a heading too, so the rest of the row decides.
   const hasPerson = lowerRow.some(
     (cell, index) =>
-      /\d/.test(cell) && ['phone', 'memberCode'].includes(classifyHeading(upperRow[index])?.field),
+      classifyHeading(upperRow[index]) && /[\d ]/.test(cell) && !isKnownHeading(cell),
   );
   return (
-    hasUpperHeading &&
+    upperRow.some(isKnownHeading) &&
     !hasPerson &&
-    lowerRow.some((cell, index) => !upperRow[index] && classifyHeading(cell))
+    lowerRow.some((cell, index) => !upperRow[index] && isKnownHeading(cell))
   );
 }
 
@@ -62,29 +67,29 @@ function chooseColumn(columns, field) {
   return best?.index;
 }
 
+/** "Họ và tên" is often one heading over two columns, the second of which has the given name. */
+function isNameContinued(sampleRows, index) {
+  const namedRows = sampleRows.filter((row) => row[index]);
+  const continuedRows = namedRows.filter((row) => {
+    const nextCell = row[index + 1] ?? '';
+    return isNameLike(nextCell) && isOneWord(nextCell) && !row[index].endsWith(` ${nextCell}`);
+  });
+  return continuedRows.length > namedRows.length / 2;
+}
+
 function chooseNameColumns(columns, sampleRows) {
-  const [fullName, familyName, middleName, givenName] = [
-    'fullName',
-    'familyName',
-    'middleName',
-    'givenName',
-  ].map((field) => chooseColumn(columns, field));
-  const isDefined = (index) => index !== undefined;
-  if (isDefined(familyName) && isDefined(givenName)) {
-    return isDefined(fullName) ? [fullName] : [familyName, middleName, givenName].filter(isDefined);
-  }
+  const [fullName, familyName, middleName, givenName] = NAME_FIELDS.map((field) =>
+    chooseColumn(columns, field),
+  );
   const index = fullName ?? givenName;
-  if (!isDefined(index)) return [];
-  // "Họ và tên" is often one heading over two columns, the second of which has the given name.
-  const hasGivenNameColumn =
-    (givenName === index + 1 || !columns[index + 1]?.heading) &&
-    isColumnOf(sampleRows, index + 1, (cell) => isNameLike(cell) && !cell.includes(' ')) &&
-    sampleRows.filter((row) => row[index + 1] && !row[index].endsWith(` ${row[index + 1]}`))
-      .length >
-      sampleRows.filter((row) => row[index]).length / 2;
-  if (hasGivenNameColumn) return [index, index + 1];
-  const holdsGivenNames = isColumnOf(sampleRows, index, (cell) => !cell.includes(' '));
-  return holdsGivenNames ? [familyName, middleName, index].filter(isDefined) : [index];
+  // A column that says "Học sinh" on row after row holds roles, and that row was no header.
+  if (index === undefined || isColumnOf(sampleRows, index, classifyHeading)) return [];
+
+  const isNextColumnFree = givenName === index + 1 || !columns[index + 1]?.heading;
+  if (isNextColumnFree && isNameContinued(sampleRows, index)) return [index, index + 1];
+  const holdsGivenNames = index === givenName || isColumnOf(sampleRows, index, isOneWord);
+  const precedingColumns = holdsGivenNames ? [familyName, middleName] : [];
+  return [...precedingColumns.filter(Number.isInteger), index];
 }
 
 /**

@@ -1,17 +1,16 @@
 import { rosterMemberSchema } from '@tich/domain/schemas/identification';
-import { isPlaceholder, parsePhoneCell } from './cells.js';
+import { isNameLike, isPlaceholder, parsePhoneCell, removeListMarker } from './cells.js';
 
 // Totals, titles and signature lines. The accents matter: Tống is a family name.
 const NOTE_PATTERN =
   /^(?:#|(?:tổng|tong (?:so|cong)|sĩ số|danh sách|ghi chú|lưu ý|người lập|giáo viên chủ nhiệm|gvcn|hiệu trưởng|(?:grand |sub)?total|notes?)(?:$|[\s:])|cộng:?$|\(ký|.{0,40}ngày.{1,8}tháng.{1,8}năm)/i;
-const LIST_MARKER_PATTERN = /^(?:\d{1,5}[.)/]|[-•*]) ?(?=\p{L})/u;
 const ROUNDED_NUMBER_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 
 function selectCells(row, { nameColumns, phoneColumn, codeColumn }) {
   const getOptionalCell = (index) => (isPlaceholder(row[index] ?? '') ? null : row[index]);
   const nameParts = nameColumns.map((index) => row[index]).filter(Boolean);
   return {
-    fullName: nameParts.join(' ').replace(LIST_MARKER_PATTERN, ''),
+    fullName: removeListMarker(nameParts.join(' ')),
     phone: getOptionalCell(phoneColumn),
     memberCode: getOptionalCell(codeColumn),
   };
@@ -45,40 +44,49 @@ function createDuplicateCheck() {
   };
 }
 
-function isNoteRow(row, cells) {
-  const isPerson = cells.fullName && !NOTE_PATTERN.test(cells.fullName);
-  if (isPerson && /\p{L}/u.test(cells.fullName) && !/^\d/.test(cells.fullName)) return false;
-  return row.some((cell) => NOTE_PATTERN.test(cell));
+function isNoteRow(row, { fullName }) {
+  const isPerson = isNameLike(fullName) && !NOTE_PATTERN.test(fullName);
+  return !isPerson && NOTE_PATTERN.test(row.find(Boolean) ?? '');
 }
 
-/** Reads the rows below the header. Each one that holds anything ends as a member or an error. */
+function holdsNobody(row, cells, { headings, nameColumns: [nameColumn] }) {
+  const isRepeatedHeader = cells.fullName && row[nameColumn] === headings[nameColumn];
+  return isRepeatedHeader || !/[\p{L}\p{N}]/u.test(Object.values(cells).join(''));
+}
+
+/** Returns why a row's cells cannot be trusted to stand in their columns, or null. */
+function checkRowShape(row, { headings, nameColumns }, isBelowNote) {
+  if (headings.length === 0) return null;
+  // An unquoted delimiter inside a name shifts the cells after it.
+  const columnCount = Math.max(headings.length, nameColumns.at(-1) + 1);
+  if (row.slice(columnCount).some(Boolean)) return { cause: 'extraCells' };
+  // A lone name under a total is usually the signature of whoever made the list.
+  const isLoneCell = headings.length > 1 && row.filter(Boolean).length === 1;
+  return isBelowNote && isLoneCell ? { cause: 'belowList' } : null;
+}
+
+function describeError(rowNumber, { fullName }, { value = '', ...problem }) {
+  return { rowNumber, ...problem, fullName: fullName.slice(0, 80), value: value.slice(0, 40) };
+}
+
+/** Reads the rows below the header. Each one about a person ends as a member or as an error. */
 export function readMemberRows(rows, layout) {
-  const { firstRowIndex, headings, nameColumns } = layout;
   const findDuplicate = createDuplicateCheck();
   const members = [];
   const errors = [];
   let isBelowNote = false;
 
-  rows.slice(firstRowIndex).forEach((row, offset) => {
-    const rowNumber = firstRowIndex + offset + 1;
+  for (let rowNumber = layout.firstRowIndex + 1; rowNumber <= rows.length; rowNumber++) {
+    const row = rows[rowNumber - 1];
     const cells = selectCells(row, layout);
     if (isNoteRow(row, cells)) {
       isBelowNote = members.length > 0;
-      return;
+    } else if (!holdsNobody(row, cells, layout)) {
+      const { member, ...refusal } = checkRowShape(row, layout, isBelowNote) ?? parseCells(cells);
+      const problem = member ? findDuplicate(member, rowNumber) : refusal;
+      if (problem) errors.push(describeError(rowNumber, cells, problem));
+      else members.push({ ...member, rowNumber });
     }
-    const isRepeatedHeader = row[nameColumns[0]] === headings[nameColumns[0]] && cells.fullName;
-    if (isRepeatedHeader || !/[\p{L}\p{N}]/u.test(Object.values(cells).join(''))) return;
-
-    // A lone name under a total is usually the signature of whoever made the list.
-    const isSignature = isBelowNote && headings.length > 1 && row.filter(Boolean).length === 1;
-    const { member, ...refusal } = isSignature ? { cause: 'belowList' } : parseCells(cells);
-    const problem = member ? findDuplicate(member, rowNumber) : refusal;
-    if (problem) errors.push(describeError(rowNumber, cells, problem));
-    else members.push({ ...member, rowNumber });
-  });
+  }
   return { members, errors };
-}
-
-function describeError(rowNumber, { fullName }, { value = '', ...problem }) {
-  return { rowNumber, ...problem, fullName: fullName.slice(0, 80), value: value.slice(0, 40) };
 }
