@@ -1,7 +1,7 @@
 import { createRandom } from './random.js';
 import { frameSample } from './sampleFrame.js';
 
-const CREASE_COUNT = 70;
+const CREASE_COUNT = 90;
 
 // From the thumb to the little finger.
 const FINGERS = [
@@ -23,16 +23,16 @@ function drawFinger({ base: [baseX, baseY], tip: [tipX, tipY], width }, getSkin)
 function drawCrease({ between }, getSkin) {
   const [x, y] = [between(-48, 82), between(10, 190)];
   const curve = `M-32 0 Q0 ${between(-18, 18)} 32 0`;
-  return `<path d="${curve}" transform="translate(${x} ${y}) rotate(${between(0, 180)})" fill="none" stroke="${getSkin(between(1, 3.5))}" stroke-width="${between(2, 4)}"/>`;
+  return `<path d="${curve}" transform="translate(${x} ${y}) rotate(${between(0, 180)})" fill="none" stroke="${getSkin(between(2, 5))}" stroke-width="${between(2, 4)}"/>`;
 }
 
-function drawPrincipalLines({ between }, getSkin) {
+function drawPrincipalLines({ between }, getSkin, angleDegrees) {
   const lines = [
     `M-66 ${between(45, 65)} Q${between(10, 40)} 100 ${between(-10, 20)} 205`,
     `M-66 ${between(35, 50)} Q20 ${between(55, 80)} 84 ${between(95, 135)}`,
     `M-24 ${between(0, 20)} Q30 ${between(40, 60)} 108 ${between(50, 70)}`,
   ];
-  return `<path d="${lines.join(' ')}" fill="none" stroke="${getSkin(11)}" stroke-width="3"/>`;
+  return `<path d="${lines.join(' ')}" transform="rotate(${angleDegrees} 20 90)" fill="none" stroke="${getSkin(8)}" stroke-width="3"/>`;
 }
 
 export function drawHandSample({ personSeed, captureSeed }) {
@@ -43,6 +43,6 @@ export function drawHandSample({ personSeed, captureSeed }) {
     ${FINGERS.map((finger) => drawFinger(finger, getSkin)).join('')}
     <path d="M-78 -20 Q20 -60 112 10 Q128 140 84 226 L90 380 H-56 L-50 228 Q-104 180 -84 90 Z" fill="${getSkin(0)}"/>
     ${Array.from({ length: CREASE_COUNT }, () => drawCrease(random, getSkin)).join('')}
-    ${drawPrincipalLines(random, getSkin)}`;
+    ${drawPrincipalLines(random, getSkin, -18 * personSeed)}`;
   return frameSample(hand, captureSeed);
 }

@@ -3,7 +3,7 @@ import { checkExposure, checkSharpness } from '../image/quality.js';
 import { alignFace } from './alignFace.js';
 import { embedFace } from './embedFace.js';
 
-const MIN_SHARPNESS = 0.11;
+const MIN_SHARPNESS = 0.1;
 
 /** The cosine ignores scale, so the largest component takes the whole range of a signed byte. */
 function quantizeEmbedding(embedding) {

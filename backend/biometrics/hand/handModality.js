@@ -13,7 +13,7 @@ import {
 } from './creaseMap.js';
 import { locatePalm } from './locatePalm.js';
 
-const MIN_SHARPNESS = 0.11;
+const MIN_SHARPNESS = 0.1;
 
 function checkPalmQuality(image, square) {
   checkFraming(image, [square.center]);

@@ -57,7 +57,8 @@ function isThumbOnRight(landmarks) {
  */
 export function locatePalm(image) {
   const frame = getBoundingSquare(image);
-  const firstPass = requireLandmarks(image, { ...frame, side: frame.side * FRAME_MARGIN_FACTOR });
+  const searchSquare = { ...frame, side: frame.side * FRAME_MARGIN_FACTOR };
+  const firstPass = locateLandmarks(image, searchSquare).landmarks;
   const secondPass = requireLandmarks(image, getSquare(firstPass, HAND_REGION));
   const landmarks = firstPass.map((point, index) => computeCentroid([point, secondPass[index]]));
 

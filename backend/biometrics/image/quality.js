@@ -2,6 +2,9 @@ import { AppError } from '@tich/domain/errors';
 
 const MIN_MEAN_LUMA = 35;
 const MAX_MEAN_LUMA = 248;
+const COARSE_STEP = 4;
+// What 8-bit rounding and JPEG compression add to the fine detail of a smooth image.
+const NOISE_ENERGY = 3;
 
 /** Refuses a grayscale image that is too dark or too bright to hold detail. */
 export function checkExposure({ data }) {
@@ -14,9 +17,8 @@ export function checkExposure({ data }) {
   }
 }
 
-const COARSE_STEP = 4;
-
-function sumSquaredLaplacian({ data, width, height }, step) {
+/** Returns the mean square of the Laplacian over neighbours `step` pixels away. */
+function measureDetailEnergy({ data, width, height }, step) {
   let sum = 0;
   for (let y = COARSE_STEP; y < height - COARSE_STEP; y++) {
     for (let x = COARSE_STEP; x < width - COARSE_STEP; x++) {
@@ -26,16 +28,17 @@ function sumSquaredLaplacian({ data, width, height }, step) {
       sum += (horizontal + vertical - 4 * data[index]) ** 2;
     }
   }
-  return sum;
+  return sum / ((width - 2 * COARSE_STEP) * (height - 2 * COARSE_STEP));
 }
 
 /**
  * Refuses a blurred grayscale image. Sharpness is the ratio of fine to coarse detail, so it
- * depends on neither contrast nor skin tone. It tends to 1/16 as the blur grows.
+ * depends little on contrast or skin tone.
  */
 export function checkSharpness(image, minSharpness) {
+  const fineEnergy = Math.max(measureDetailEnergy(image, 1) - NOISE_ENERGY, 0);
   const sharpness = Math.sqrt(
-    sumSquaredLaplacian(image, 1) / (sumSquaredLaplacian(image, COARSE_STEP) + 1),
+    fineEnergy / (measureDetailEnergy(image, COARSE_STEP) + NOISE_ENERGY),
   );
   if (sharpness < minSharpness) {
     throw new AppError('captureBlurred', `sharpness must be at least ${minSharpness}`);

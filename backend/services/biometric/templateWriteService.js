@@ -1,7 +1,7 @@
 import { MODALITIES } from '@tich/domain/biometrics';
 import { AppError } from '@tich/domain/errors';
 import { startCardWrite, verifyCardWrite } from '../card/cardWriteService.js';
-import { openCardTemplate, sealCardTemplate } from './cardTemplateRecords.js';
+import { openCardTemplate } from './cardTemplateRecords.js';
 import { listSubjectTemplates } from './templateDirectory.js';
 import { requireSecret } from './templateSecrets.js';
 import { activateSecret } from './templateService.js';
@@ -29,14 +29,14 @@ export async function startTemplateWrite(
 ) {
   const secret = await requireSecret(context.store, templateRef);
   const { card, templateRefs } = await readTouchedCard(context, secret.subjectId, nfcUid);
-  const template = openCardTemplate(context, secret, Buffer.from(input.record, 'hex'));
-  if (!template) {
+  const record = Buffer.from(input.record, 'hex');
+  if (!openCardTemplate(context, secret, record)) {
     throw new AppError('templateUnreadable', `record must be sealed under ${templateRef}`);
   }
   return startCardWrite(context, {
     card,
     cardChallenge,
-    records: { [secret.modality]: sealCardTemplate(context, secret, template) },
+    records: { [secret.modality]: record },
     templateRefs: { ...templateRefs, [secret.modality]: templateRef },
     payload: { templateRef },
   });
