@@ -70,7 +70,7 @@ test('empty, loading and error states', async ({ backend, openApp }) => {
   await chooseFilter(page, 'Type', 'Payment');
   await captureScreen(page, 'loading');
 
-  page.allowProblem(/Failed to|ERR_FAILED/);
+  page.allowProblem(/ERR_FAILED|RPC_ERROR/);
   await page.route(/:runQuery/, (route) => route.abort());
   await chooseFilter(page, 'Type', 'Deposit');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();

@@ -11,7 +11,7 @@ const BATCH_SIZE = 500;
 export async function insertTransactions(
   { store },
   user,
-  { count, latestAt = Date.now(), intervalMs = 0 },
+  { count, latestAt = Date.now(), intervalMs = 0, fields },
 ) {
   const insertTransaction = (writer, index) => {
     const clock = { now: () => addDuration(latestAt, -index * intervalMs) };
@@ -25,6 +25,7 @@ export async function insertTransactions(
       amount: 1_000,
       fee: 1,
       counterparty: `Shop ${index}`,
+      ...fields,
     });
   };
   for (let startIndex = 0; startIndex < count; startIndex += BATCH_SIZE) {
