@@ -1,3 +1,4 @@
+import { MODALITIES } from '@tich/domain/biometrics';
 import { MAX_TEMPLATE_COUNT, userTemplatesQuery } from '@tich/domain/queries/biometric';
 import { useCallableQuery } from './useCallableQuery.js';
 import { useLiveQuery } from './useLiveQuery.js';
@@ -10,11 +11,11 @@ export function useBiometricTemplates() {
   return useLiveQuery(userTemplatesQuery, { userId: user.id }, options);
 }
 
-/** The user's modalities on the server and, if `cardId` is given, on that card. */
-export function useEnrolledModalities(cardId) {
+export function useServerModalities() {
   const { data: templates = [] } = useBiometricTemplates();
-  const usableTemplates = templates.filter((template) => [null, cardId].includes(template.cardId));
-  return [...new Set(usableTemplates.map(({ modality }) => modality))];
+  return MODALITIES.filter((name) =>
+    templates.some(({ modality, location }) => modality === name && location === 'server'),
+  );
 }
 
 /** The templates on a member's identity-only card, for its administrator. */
