@@ -4,7 +4,7 @@ import { findSeedPairs } from './findSeedPairs.js';
 // A logistic regression of genuine against impostor pairs, on the tuning identities of FVC2002,
 // FVC2004 and MINEX III. Weighing agreement against conflict makes the score independent of the
 // print's size, so one threshold serves every sensor.
-const WEIGHTS = { agreement: 10.7, conflict: -8, pairCount: 6.1, seedSimilarity: 2, bias: -13.5 };
+const WEIGHTS = { agreement: 13.5, conflict: -9.1, pairCount: 6.2, seedSimilarity: 2.2, bias: -15 };
 const MIN_SCORE = -50;
 
 // Minutiae coincide by chance where they are dense, so each counts in proportion to its spacing.

@@ -13,6 +13,21 @@ import { encodeTemplate } from './template.js';
 const MIN_SOURCE_PERIOD = 4.5;
 const MIN_MINUTIA_COUNT = 8;
 
+// Hair and fabric have stripes too, but their singularities are all faint.
+const MIN_CLEAR_MINUTIA_COUNT = 4;
+const CLEAR_QUALITY = 0.25;
+
+function checkMinutiae(minutiae) {
+  const clearCount = minutiae.filter(({ quality }) => quality >= CLEAR_QUALITY).length;
+  if (minutiae.length < MIN_MINUTIA_COUNT || clearCount < MIN_CLEAR_MINUTIA_COUNT) {
+    throw new AppError(
+      'noFingerFound',
+      `print must have at least ${MIN_MINUTIA_COUNT} minutiae, ${MIN_CLEAR_MINUTIA_COUNT} of them clear`,
+    );
+  }
+}
+
+/** Returns the template of an RGB picture or scan of a fingertip, or throws capture advice. */
 export function extractTemplate(image) {
   const grayscaleImage = convertToGrayscale(image);
   const isFingerPixel = segmentFinger(image);
@@ -33,8 +48,6 @@ export function extractTemplate(image) {
     isFingerPixel(...transformPoint(transform, [x, y])),
   );
   const minutiae = detectMinutiae(ridgeField);
-  if (minutiae.length < MIN_MINUTIA_COUNT) {
-    throw new AppError('noFingerFound', `print must have at least ${MIN_MINUTIA_COUNT} minutiae`);
-  }
+  checkMinutiae(minutiae);
   return encodeTemplate(ridgeField, minutiae);
 }

@@ -8,14 +8,14 @@ const ILLUMINATION_RADIUS = 3;
 const CONTRAST_RADIUS = 6;
 
 // Blur radii on the field.
-const FINE_RADIUS = 4;
-const SMOOTHING_RADIUS = 2;
+const FINE_RADIUS = 3;
+const SMOOTHING_RADIUS = 1;
 const COARSE_RADIUS = 9;
 const MASK_RADIUS = 8;
 
-const COARSE_WEIGHT = 1;
+const COARSE_WEIGHT = 0.4;
 const MIN_RELATIVE_CONTRAST = 0.2;
-const MIN_COHERENCE = 0.3;
+const MIN_COHERENCE = 0.33;
 
 function createField(getValue) {
   return createImage({ width: FIELD_SIZE, height: FIELD_SIZE }, getValue);
