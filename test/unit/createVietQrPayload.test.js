@@ -5,6 +5,7 @@ import { createVietQrPayload, normalizeVietQrNote } from '@tich/domain/qr/create
 import { parseQrPayload } from '@tich/domain/qr/parseQrPayload';
 import fc from 'fast-check';
 import { QRPay } from 'vietnam-qr-pay';
+import { readWithVietnamQrPay } from '../support/readWithVietnamQrPay.js';
 
 const ACCOUNT = { bankBin: '970436', accountNumber: '0071000123456' };
 
@@ -14,18 +15,6 @@ const codeArbitrary = fc.record({
   amount: fc.option(fc.integer({ min: 1, max: 500_000_000 })),
   note: fc.option(fc.oneof(fc.lorem({ maxCount: 12 }), fc.string({ unit: 'grapheme' }))),
 });
-
-function readWithVietnamQrPay(payload) {
-  const { isValid, initMethod, consumer, amount, additionalData } = new QRPay(payload);
-  assert.equal(isValid, true);
-  assert.equal(initMethod, amount ? '12' : '11');
-  return {
-    bankBin: consumer.bankBin,
-    accountNumber: consumer.bankNumber,
-    minorAmount: amount ? Number(amount) : null,
-    note: additionalData.purpose ?? null,
-  };
-}
 
 for (const readPayload of [parseQrPayload, readWithVietnamQrPay]) {
   test(`${readPayload.name} reads back codes with and without an amount and a note`, () => {
