@@ -7,7 +7,7 @@ import {
   openPoint,
   openReader,
 } from '../support/browser/cardSteps.js';
-import { enterPin, getButton, getHeading, openTab } from '../support/browser/paymentSteps.js';
+import { enterPin, getButton, getHeading } from '../support/browser/paymentSteps.js';
 import { touchCard, touchForeignTag } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
 import { expect, test } from './fixtures.js';
@@ -25,7 +25,7 @@ test('cards are assigned down the list, and reader mode takes the roll', async (
   const cards = await Promise.all([issueCard(), issueCard()]);
   const page = await openPoint(openApp, point);
 
-  await openTab(page, 'Members');
+  await getButton(page, 'Members').click();
   await getButton(page, 'Assign cards').click();
   await expect(getHeading(page, names[0])).toBeVisible();
   await touchCard(page, cards[0]);
@@ -39,7 +39,7 @@ test('cards are assigned down the list, and reader mode takes the roll', async (
   await expect(getHeading(page, 'End of the list')).toBeVisible();
   await getButton(page, 'Done').click();
 
-  await openTab(page, 'Today');
+  await getButton(page, 'Today').click();
   await getButton(page, 'Start card reader').click();
   await touchCard(page, cards[0]);
   await expect(getAlert(page)).toContainText(`Admitted${names[0]}`);
@@ -146,7 +146,7 @@ test("the administrator blocks, replaces and takes back a member's card", async 
   const point = await createPoint();
   const [pupil, newCard] = await Promise.all([createPupil(point), issueCard()]);
   const page = await openPoint(openApp, point);
-  await openTab(page, 'Members');
+  await getButton(page, 'Members').click();
   await getRow(page, pupil.fullName).click();
 
   await getRow(page, 'Block card').click();

@@ -123,10 +123,6 @@ test("the card's biometrics confirm a payment, within the limit that the holder 
   async function payByFace(amount) {
     await page.getByRole('switch', { name: /Confirm with card biometrics/ }).click();
     await confirmPayment(page, amount);
-    await getButton(getDialog(page, 'Biometric check'), 'Take photo')
-      .or(getDialog(page, 'Touch card'))
-      .waitFor();
-    await touchCard(page, card);
     await getButton(page, 'Take photo').click();
   }
   await payByFace(40_000);

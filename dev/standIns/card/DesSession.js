@@ -3,6 +3,9 @@ import des from 'des.js';
 import { requireCondition } from './CardStatusError.js';
 import { computeCrc16, rotateBytes, xorBytes } from './bytes.js';
 
+// Zero padding does not mark where a payload ends, since its CRC may end in a zero too.
+const PAYLOAD_LENGTH_BY_INSTRUCTION = { 0x54: 1, 0xc4: 17 };
+
 function encryptBlocks(key, blocks) {
   return Uint8Array.from(des.DES.create({ type: 'encrypt', key }).update(blocks));
 }
@@ -31,16 +34,13 @@ export class DesSession {
     Object.assign(this, { keyNumber, sessionKey });
   }
 
-  unwrapCommand(mode, _instruction, _header, body) {
+  unwrapCommand(mode, instruction, _header, body) {
     if (mode !== 'full') return body;
     const padded = recoverPlaintext(this.sessionKey, body);
-    const payloadLength = padded.findIndex(
-      (_byte, index) =>
-        equalBytes(padded.slice(index, index + 2), computeCrc16(padded.slice(0, index))) &&
-        padded.slice(index + 2).every((byte) => byte === 0),
-    );
-    requireCondition(payloadLength > 0, 'integrityError');
-    return padded.slice(0, payloadLength);
+    const payload = padded.slice(0, PAYLOAD_LENGTH_BY_INSTRUCTION[instruction]);
+    const crc = padded.slice(payload.length, payload.length + 2);
+    requireCondition(equalBytes(crc, computeCrc16(payload)), 'integrityError');
+    return payload;
   }
 
   wrapResponse(_mode, data) {
