@@ -11,7 +11,7 @@ const PATH_BY_MODALITY = {
 };
 
 /** Dims the preview around the shape that the face, hand or fingertip should fill. */
-export function CaptureOutline({ modality, color }) {
+export function CaptureOutline({ modality, color, isMirrored }) {
   const path = PATH_BY_MODALITY[modality];
   return (
     <Svg
@@ -19,10 +19,14 @@ export function CaptureOutline({ modality, color }) {
       viewBox="0 0 300 400"
       width="100%"
       height="100%"
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, isMirrored && styles.mirrored]}
     >
       <Path d={`M-10 -10 H310 V420 H-10 Z ${path}`} fillRule="evenodd" fill={colors.scrim} />
       <Path d={path} fill="none" stroke={colors[color]} strokeWidth={3} strokeLinejoin="round" />
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -30,7 +30,11 @@ export function CapturePreview({ modality, hasError, ...cameraProps }) {
           onMountError={() => setHasMountError(true)}
           {...cameraProps}
         />
-        <CaptureOutline modality={modality} color={hasError ? 'accent' : 'onDark'} />
+        <CaptureOutline
+          modality={modality}
+          color={hasError ? 'accent' : 'onDark'}
+          isMirrored={cameraProps.facing === 'front'}
+        />
       </View>
     </View>
   );

@@ -5,6 +5,6 @@ export const MODALITY_ICONS = {
 };
 
 export const LOCATION_APPEARANCE = {
-  card: { icon: 'credit-card-chip-outline', tone: 'success' },
+  card: { icon: 'credit-card-outline', tone: 'success' },
   server: { icon: 'cloud-lock-outline', tone: 'primary' },
 };
