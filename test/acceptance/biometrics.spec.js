@@ -15,7 +15,6 @@ import {
   getButton,
   getConfirmButton,
   getHeading,
-  openTab,
   scanCode,
 } from '../support/browser/paymentSteps.js';
 import { touchCard } from '../support/cardDriver.js';
@@ -179,7 +178,7 @@ test("an administrator enrols a pupil's card with a guardian's consent", async (
   const point = await createMatchPoint(backend);
   const { card, fullName } = await createCardFactories(backend).createPupil(point);
   const page = await openPoint(openApp, point);
-  await openTab(page, 'Members');
+  await getButton(page, 'Members').click();
   await page.getByRole('button', { name: fullName }).click();
   await getButton(page, 'Add face').click();
   await giveConsent(page);
@@ -193,7 +192,7 @@ test("an administrator enrols a pupil's card with a guardian's consent", async (
   await expect(getDialog(page, 'Face')).toContainText('Consent given by Lê Thị Mai');
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
-  await openTab(page, 'Today');
+  await getButton(page, 'Today').click();
   await getButton(page, 'Start card reader').click();
   await touchCard(page, card);
   await expectOnlyHolderAdmitted(page);

@@ -68,7 +68,7 @@ test("a member's consent", async ({ backend, openApp }) => {
   const point = await createPoint();
   const { fullName } = await createPupil(point);
   const page = await openPoint(openApp, point);
-  await openTab(page, 'Members');
+  await getButton(page, 'Members').click();
   await page.getByRole('button', { name: fullName }).click();
   await getButton(page, 'Add hand').click();
   await giveConsent(page);

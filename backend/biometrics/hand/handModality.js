@@ -36,7 +36,7 @@ export const handModality = {
   format: 'crease-map',
   modelVersion: 'handlandmark-full-3.0.4',
   maxImageSide: 400,
-  threshold: 0.42,
+  threshold: 0.4,
 
   extractFeatures(image) {
     const palm = locatePalm(image);
