@@ -5,13 +5,16 @@ import { WALLET_ICONS } from '../constants/icons.js';
 /** Returns the OptionPicker options for `wallets`, with a wallet's id as the value. */
 export function useWalletOptions(wallets) {
   const { t } = useTranslation('payment');
-  return wallets.map(({ id, kind, balance, status }) => {
+  return wallets.map(({ id, kind, balance, status, cardLast4, cardStatus }) => {
     const kindName = t(`walletKinds.${kind}`);
     const isOnlyOfKind = wallets.filter((other) => other.kind === kind).length === 1;
     return {
       value: id,
-      label: isOnlyOfKind ? kindName : `${kindName} ${maskAccountNumber(id)}`,
-      description: t(`walletPicker.${status}`, { balance }),
+      label: isOnlyOfKind ? kindName : `${kindName} ${maskAccountNumber(cardLast4 ?? id)}`,
+      description:
+        cardStatus === 'blocked'
+          ? t('wallet.cardBlocked')
+          : t(`walletPicker.${status}`, { balance }),
       icon: WALLET_ICONS[kind],
     };
   });
