@@ -18,6 +18,8 @@ import { useAuthorizedRequest } from '../../hooks/useAuthorizedRequest.js';
 import { useCountdown } from '../../hooks/useCountdown.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useSession } from '../../hooks/useSession.js';
+import { ServerMatchButton } from '../biometric/ServerMatchButton.js';
+import { useCheckInCard } from '../card/useCheckInCard.js';
 import { ConfirmButton } from '../payment/ConfirmButton.js';
 import { PURPOSE_ICONS } from './checkInAppearance.js';
 
@@ -77,7 +79,7 @@ function CheckInDetails({ preview, direction, serviceLevel, onServiceLevelChange
   );
 }
 
-export function CheckInForm({ preview, scanAction }) {
+export function CheckInForm({ preview, card, scanAction }) {
   const { t } = useTranslation('identification');
   const navigation = useNavigation();
   const { feedback } = useAdapters();
@@ -86,11 +88,12 @@ export function CheckInForm({ preview, scanAction }) {
   const [direction, setDirection] = useState(preview.direction);
   const [serviceLevel, setServiceLevel] = useState(preview.serviceLevels[0]);
   const { point, ticket } = preview;
+  const cardIdentity = useCheckInCard({ initialCard: card, point });
 
-  async function handleConfirm() {
+  async function handleConfirm(createProof = cardIdentity.createProof) {
     const answer = await submit(
       { pointId: point.id, ticket, serviceLevel, direction },
-      { summary: t('confirm.summary', { name: point.name }) },
+      { createProof, summary: t('confirm.summary', { name: point.name }) },
     );
     if (answer.state === 'cancelled') return;
     feedback.vibrate(answer.state === 'succeeded' ? 'success' : 'error');
@@ -99,7 +102,10 @@ export function CheckInForm({ preview, scanAction }) {
 
   const footer =
     remainingSeconds > 0 || isSubmitting ? (
-      <ConfirmButton isLoading={isSubmitting} onPress={handleConfirm} />
+      <>
+        <ConfirmButton isLoading={isSubmitting} onPress={handleConfirm} />
+        <ServerMatchButton isDisabled={isSubmitting} onConfirm={handleConfirm} />
+      </>
     ) : (
       <>
         <ErrorBanner error="confirmationExpired" />
@@ -123,6 +129,7 @@ export function CheckInForm({ preview, scanAction }) {
         {...{ preview, direction, serviceLevel }}
         onServiceLevelChange={setServiceLevel}
       />
+      {cardIdentity.section}
       <AppText variant="caption" align="center">
         {t('confirm.privacy')}
       </AppText>

@@ -105,7 +105,7 @@ export function CheckInResultView({ answer, title, actions, footer, onClose }) {
           <FittedText role="heading" aria-level={2} variant="display" color="onDark">
             {t(isAdmitted ? 'outcomes.admitted' : 'outcomes.refused')}
           </FittedText>
-          <ResultText variant="title">{checkIn?.fullName}</ResultText>
+          <ResultText variant="title">{checkIn?.fullName ?? answer.refusal?.fullName}</ResultText>
           <ResultText variant={isCompact ? 'section' : 'header'}>
             {isAdmitted ? getAdmissionNote(checkIn, t) : getErrorText(answer.refusal)}
           </ResultText>

@@ -14,7 +14,7 @@ export function MembersTab({ point }) {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const query = useMembers(point.id, searchText);
-  const hasNoMembers = !searchText && !query.isPlaceholderData && query.data?.length === 0;
+  const hasNoMembers = !searchText && !query.isFiltered && query.data?.length === 0;
 
   const createAction = (name, icon, routeName) => ({
     label: t(`members.${name}`),

@@ -1,0 +1,35 @@
+import { readFile } from 'node:fs/promises';
+import { getButton, getConfirmButton, scanCode } from './paymentSteps.js';
+
+export const getTile = (page, name) => page.getByRole('group', { name, exact: true });
+
+export const getTextbox = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+/** A row of a list, by any part of its text. */
+export const getRow = (scope, name) => scope.getByRole('button', { name });
+
+/** Goes from Home to a tab of one of the administrator's points. */
+export async function openPoint(page, pointName, tabName = 'Today') {
+  await getRow(page, 'Identification points').click();
+  await getRow(page, pointName).click();
+  await getButton(page, tabName).click();
+}
+
+export async function scanAndConfirm(page, payload) {
+  await scanCode(page, payload);
+  await getConfirmButton(page).click();
+}
+
+export async function chooseRosterFile(page, name, content) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Choose a file').click();
+  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+  await (await fileChooser).setFiles(file);
+}
+
+/** Presses an export button, and returns the text of the file that it shares. */
+export async function downloadText(page, buttonName) {
+  const download = page.waitForEvent('download');
+  await getButton(page, buttonName).click();
+  return readFile(await (await download).path(), 'utf8');
+}
