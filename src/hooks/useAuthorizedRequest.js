@@ -27,6 +27,7 @@ function requireConnection() {
  *
  * - `summary`: the text of the biometric prompt and the PIN sheet.
  * - `requiresPin`: skips the biometric prompt.
+ * - `keepsQueries`: the answer invalidates no query.
  * - `createProof({ action, clientRequestId, params, refusal })` replaces both. It resolves to an
  *   `authProof`, or to null to cancel, and runs again with the `refusal` of a failed proof.
  */
@@ -69,7 +70,7 @@ export function useAuthorizedRequest(action) {
     Keyboard.dismiss();
     try {
       const answer = await sendRequest(requestRef.current, params, options);
-      if (answer.state !== 'cancelled') queryClient.invalidateQueries();
+      if (answer.state !== 'cancelled' && !options.keepsQueries) queryClient.invalidateQueries();
       return answer;
     } catch (error) {
       showError(error);

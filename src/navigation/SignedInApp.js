@@ -4,6 +4,7 @@ import { RequestPrompts } from '../components/RequestPrompts.js';
 import { RequestPromptProvider } from '../context/RequestPromptContext.js';
 import { SessionProvider } from '../context/SessionProvider.js';
 import { LaunchScreen } from '../screens/account/LaunchScreen.js';
+import { ReaderModeListener } from '../screens/card/ReaderModeListener.js';
 import { MerchantListeners } from '../screens/merchant/MerchantListeners.js';
 import { RecoveryListener } from '../screens/payment/RecoveryListener.js';
 import { OfflineStatementListener } from '../screens/statement/OfflineStatementListener.js';
@@ -30,6 +31,7 @@ export function SignedInApp({ claims }) {
             <RecoveryListener />
             <OfflineStatementListener />
             <MerchantListeners />
+            <ReaderModeListener />
             <RequestPrompts />
           </NavigationRoot>
         </RequestPromptProvider>

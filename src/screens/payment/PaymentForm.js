@@ -53,6 +53,7 @@ export function PaymentForm({ routeParams, payeeQuery }) {
       <PaymentAmount form={form} payeeQuery={payeeQuery} isSubmitting={payment.isSubmitting} />
       <OrderLines lines={payee?.lines} />
       <PaymentSource payment={payment} total={total} />
+      {payment.cardSection}
       {payee && <PaymentTotals amount={amount} feeKind={payee.feeKind} />}
       <FormField
         control={form.control}

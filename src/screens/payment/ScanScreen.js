@@ -8,10 +8,13 @@ import { ScreenHeader } from '../../components/ScreenHeader.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { usePayeePrefetch } from '../../hooks/usePayee.js';
 import { useToast } from '../../hooks/useToast.js';
+import { SelectedCardBanner } from '../card/SelectedCardBanner.js';
 
 const ROUTE_NAME_BY_CODE_TYPE = { checkIn: 'ConfirmCheckIn', card: 'CardCode' };
 
-export function ScanScreen({ navigation }) {
+/** The Scan tab, and the CardScan route, whose `card` param pays or checks in. */
+export function ScanScreen({ navigation, route }) {
+  const card = route.params?.card;
   const { t } = useTranslation('payment');
   const { feedback } = useAdapters();
   const { showError } = useToast();
@@ -27,16 +30,16 @@ export function ScanScreen({ navigation }) {
     } else if (type === 'payment') {
       const target = { type: 'code', payload };
       prefetchPayee(target);
-      navigation.navigate('ConfirmPayment', { target });
+      navigation.navigate('ConfirmPayment', { target, card, walletId: card?.walletId });
     } else {
-      navigation.navigate(ROUTE_NAME_BY_CODE_TYPE[type], { payload });
+      navigation.navigate(ROUTE_NAME_BY_CODE_TYPE[type], { payload, card });
     }
   }
 
   const closeAction = {
     icon: 'close',
     label: t('actions.close'),
-    onPress: () => navigation.navigate('Home'),
+    onPress: () => (card ? navigation.goBack() : navigation.navigate('Home')),
   };
   return (
     <>
@@ -44,12 +47,15 @@ export function ScanScreen({ navigation }) {
       <CodeScanner
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         header={
-          <ScreenHeader
-            title={t('tabs.Scan')}
-            color="onDark"
-            leadingAction={closeAction}
-            actions={[]}
-          />
+          <>
+            <ScreenHeader
+              title={t('tabs.Scan')}
+              color="onDark"
+              leadingAction={closeAction}
+              actions={[]}
+            />
+            {card && <SelectedCardBanner card={card} />}
+          </>
         }
         hint={t('scan.hint')}
         actions={[
