@@ -7,7 +7,13 @@ import { QrPoster } from './QrPoster.js';
 import { Screen } from './Screen.js';
 
 /** A screen that shows a QrPoster, with buttons to print it and to share it as an image. */
-export function PosterScreen({ poster, fileName, children, ...screenProps }) {
+export function PosterScreen({
+  poster,
+  posterComponent: Poster = QrPoster,
+  fileName,
+  children,
+  ...screenProps
+}) {
   const { t } = useTranslation();
   const { viewRef, shareImage, printImage, isBusy } = useImageExport(fileName);
   const buttonProps = { isDisabled: isBusy, style: styles.button };
@@ -30,7 +36,7 @@ export function PosterScreen({ poster, fileName, children, ...screenProps }) {
   );
   return (
     <Screen footer={footer} {...screenProps}>
-      <QrPoster ref={viewRef} {...poster} />
+      <Poster ref={viewRef} {...poster} />
       {children}
     </Screen>
   );

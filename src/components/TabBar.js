@@ -7,6 +7,7 @@ import { Touchable } from './Touchable.js';
 
 const SCAN_ROUTE_NAME = 'Scan';
 const SCAN_BUTTON_SIZE = 60;
+const LABEL_WIDTH = 70;
 
 const ICON_BY_ROUTE_NAME = {
   Home: 'home-variant',
@@ -35,7 +36,7 @@ function Tab({ routeName, isSelected, onPress }) {
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
-        style={!isSelected && styles.unselectedLabel}
+        style={[styles.label, !isSelected && styles.unselectedLabel]}
       >
         {label}
       </AppText>
@@ -80,6 +81,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // On a 320-point screen, the longest label is wider than its tab.
+  label: { width: LABEL_WIDTH, maxWidth: LABEL_WIDTH, textAlign: 'center' },
   unselectedLabel: { fontFamily: fonts.medium },
   scanButton: {
     ...shadows.accent,
