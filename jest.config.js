@@ -13,6 +13,7 @@ const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/native'],
   setupFiles: ['<rootDir>/test/native/mockNativeModules.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
 });
 

@@ -41,7 +41,7 @@ async function prepareLinkedCard(backend) {
   const { issuer } = backend.neighbourhood.accounts;
   const { card, walletId } = await createCardClient(backend, { issuer }).linkCard(user);
   await backend.bank.sendIncomingTransfer({ accountNumber: walletId, amount: 200_000 });
-  return { user, [`nfcCard:${card.uid}`]: card };
+  return { user, addedCards: [card] };
 }
 
 /** In the specification's order. `prepare(backend)` returns the `user` and any stand-in values. */
@@ -104,7 +104,7 @@ export const ACCEPTANCE_CHECKS = [
   },
   {
     title: 'A linked card',
-    steps: `Open Touch card, then touch the card of ${PROFILE.fullName} in the panel's Cards tab.`,
+    steps: "Open Touch card, then touch Added card 1 in this panel's Cards tab.",
     prepare: prepareLinkedCard,
   },
 ];

@@ -16,7 +16,7 @@ async function loadActions() {
   return modules.flatMap(Object.entries);
 }
 
-function createAppSettings(stack) {
+export function createAppSettings(stack) {
   return {
     runId: stack.runId,
     authUrl: getServiceUrl(stack, 'auth'),

@@ -9,6 +9,7 @@ import { ClockSection } from './ClockSection.js';
 import { CodesSection } from './CodesSection.js';
 import { IdentificationSection } from './IdentificationSection.js';
 import { InboxSection } from './InboxSection.js';
+import { MerchantSection } from './MerchantSection.js';
 import { PhoneSection } from './PhoneSection.js';
 
 const SECTIONS_BY_TAB = {
@@ -16,7 +17,7 @@ const SECTIONS_BY_TAB = {
   Scan: [CodesSection],
   Cards: [CardsSection, BiometricSection],
   Bank: [BankSection],
-  Points: [IdentificationSection],
+  Points: [MerchantSection, IdentificationSection],
   Phone: [PhoneSection, ClockSection],
   Checks: [ChecksSection],
 };

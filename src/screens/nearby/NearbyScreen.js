@@ -110,7 +110,7 @@ export function NearbyScreen({ navigation }) {
             icon={getPointIcon(point)}
             tone="accent"
             title={point.name}
-            subtitle={`${describeType(point)} · ${point.address}`}
+            subtitle={`${describeType(point)} · ${origin ? point.address.split(',')[0] : point.address}`}
             value={origin && formatDistance(point.distanceMeters)}
             onPress={() => openPoint(point)}
           />

@@ -1,6 +1,7 @@
 import { getBearing } from '@tich/domain/nearby/geohashCells';
 
 const FITTED_POINT_COUNT = 6;
+const MIN_FITTED_RADIUS_METERS = 2_000;
 const MAX_PIN_COUNT = 12;
 const EDGE_MARGIN = 24;
 const MIN_PIN_SPACING = 30;
@@ -37,9 +38,14 @@ export function createRadarLayout({ origin, points, width, height }) {
     );
     return { point, eastMeters, southMeters, minMetersPerUnit };
   });
+  // One point in another town would shrink the whole neighbourhood to a dot.
+  const fittedRadiusMeters = Math.max(MIN_FITTED_RADIUS_METERS, 4 * points[0].distanceMeters);
   const metersPerUnit = Math.max(
     MIN_METERS_PER_UNIT,
-    ...offsets.slice(0, FITTED_POINT_COUNT).map(({ minMetersPerUnit }) => minMetersPerUnit),
+    ...offsets
+      .slice(0, FITTED_POINT_COUNT)
+      .filter(({ point }) => point.distanceMeters <= fittedRadiusMeters)
+      .map(({ minMetersPerUnit }) => minMetersPerUnit),
   );
   const pins = offsets
     .filter(({ minMetersPerUnit }) => minMetersPerUnit <= metersPerUnit)

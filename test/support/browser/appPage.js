@@ -36,10 +36,9 @@ function createDriver(page) {
  * Playwright page with the driver's methods. `standIns` holds the initial stand-in values,
  * `preparePage(page)` runs before the app loads, and other options go to `newContext`.
  */
-export async function openAppPage({ browser, backend: { stack, store } }, account, options = {}) {
+export async function openAppPage({ browser, backend: { stack } }, account, options = {}) {
   const { language = 'en', standIns, preparePage, path = '/?app', ...contextOptions } = options;
   const origin = getServiceUrl(stack, 'devServer');
-  if (account) await store.update(`users/${account.uid}`, { language });
   const pendingLogin = account?.login ?? null;
   const localStorage = Object.entries({ ...standIns, runId: stack.runId, pendingLogin }).map(
     ([key, value]) => ({ name: `standIn:${key}`, value: JSON.stringify(value) }),
