@@ -52,6 +52,13 @@ test('the installed package exports every function from its production entry', a
   assert.deepEqual(await runInPackage(LIST_FUNCTIONS_SCRIPT, SETTINGS), Object.keys(endpoints));
 });
 
+test('the Firebase CLI can list the functions without the settings', async () => {
+  const functionNames = await runInPackage(LIST_FUNCTIONS_SCRIPT, {
+    FUNCTIONS_CONTROL_API: 'true',
+  });
+  assert.deepEqual(functionNames, Object.keys(endpoints));
+});
+
 test('a missing setting stops the production entry, which names it', async () => {
   const settings = { ...SETTINGS, BANK_URL: undefined };
   await assert.rejects(runInPackage(LIST_FUNCTIONS_SCRIPT, settings), /BANK_URL is not set/);
