@@ -6,7 +6,7 @@ export function getBankName(bankBin) {
   return findBank(bankBin)?.shortName ?? 'NAPAS';
 }
 
-/** Returns, for example, `Vietcombank •••• 6789`. */
+/** Returns, for example, `Vietcombank •••• 6789`, which a line can break only after the name. */
 export function describeBankAccount({ bankBin, accountNumber }) {
-  return `${getBankName(bankBin)} ${maskAccountNumber(accountNumber)}`;
+  return `${getBankName(bankBin)} ${maskAccountNumber(accountNumber).replace(' ', '\u00A0')}`;
 }

@@ -66,6 +66,7 @@ test('a refused withdrawal gives the reason and returns the money', async ({
   await backend.bank.runPendingTasks({ accountNumber });
 
   await expect(page.getByRole('alert')).toContainText('The bank refused this transfer.');
+  await expect(page.getByText('The money is back in your wallet.')).toBeVisible();
   expect(await backend.getBalance(user.walletId)).toBe(300_000);
 });
 
@@ -116,7 +117,6 @@ test('a deposit repays a reversal and unfreezes the wallet', async ({ backend, o
   const user = await createIndebtedUser(backend);
   const page = await openApp(user);
 
-  await page.getByRole('button', { name: 'Deposit', exact: true }).click();
   await page.getByRole('button', { name: 'Repay' }).click();
   await page.getByRole('button', { name: /^Confirm 80,024/ }).click();
   await expect(page.getByRole('heading', { name: 'Deposited' })).toBeVisible();

@@ -64,6 +64,16 @@ test('credits concurrent copies of an event once', async () => {
   assert.equal(await backend.getBalance(walletId), 50_000);
 });
 
+test('credits a transfer whose sender has no name and whose note is too long', async () => {
+  const { walletId, event } = await createUnsentCredit();
+  const changes = { sender: { ...event.data.sender, name: null }, note: 'x'.repeat(500) };
+  assert.equal(await postEvent(changeData(event, changes)), 204);
+  const { transactionId } = await backend.store.get(`bankCredits/${event.data.creditId}`);
+  const { counterparty, note } = await backend.store.get(`transactions/${transactionId}`);
+  assert.deepEqual([counterparty, note.length], ['Vietcombank', 210]);
+  assert.equal(await backend.getBalance(walletId), 50_000);
+});
+
 test('refuses a signed event that breaks the contract', async () => {
   const { walletId, event } = await createUnsentCredit();
   for (const changes of [

@@ -1,21 +1,16 @@
 import { linkBankAccount } from '../../dev/client/linkBankAccount.js';
 import { OUTSIDE_CODES } from '../../dev/samples/outsideCodes.js';
-import { expect, test } from '../acceptance/fixtures.js';
+import { test } from '../acceptance/fixtures.js';
 import { createBankPayee, createIndebtedUser } from '../support/bankFixtures.js';
 import {
   confirmFunding,
   enterBankAccount,
   enterBankCode,
   openBankAccounts,
+  pressButton,
 } from '../support/browser/bankingSteps.js';
 import { captureScreen } from './captureScreen.js';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
-
-async function captureWithText(page, name, text, options) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, options);
-}
+import { captureWithText } from './captureWithText.js';
 
 test('bank accounts', async ({ backend, openApp }) => {
   const user = await backend.createUser({ balance: 900_000 });

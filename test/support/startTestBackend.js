@@ -4,12 +4,12 @@ import { createContext } from '../../backend/createContext.js';
 import { createDigits } from '../../backend/utils/ids.js';
 import { createDevEnvironment } from '../../dev/backend/environment.js';
 import { createBackendClient } from '../../dev/client/createBackendClient.js';
+import { createTestFactories } from '../../dev/client/createTestFactories.js';
 import { fundWallet } from '../../dev/client/fundWallet.js';
 import { serveBankWebhook } from '../../dev/client/serveBankWebhook.js';
 import { startFakeBank } from '../../dev/standIns/bank/startFakeBank.js';
 import { startFakeKannel } from '../../dev/standIns/fakeKannel.js';
 import { createTestClock } from './createTestClock.js';
-import { createTestFactories } from './createTestFactories.js';
 
 /**
  * Starts the production functions in this process, with their own stand-in servers, clock and

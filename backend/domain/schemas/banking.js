@@ -9,11 +9,10 @@ export const bankAccountSchema = z.object({
     .regex(/^[A-Za-z0-9]{4,19}$/, 'invalidAccountNumber'),
 });
 
-export const bankCodeSchema = z.object({
-  code: z.string('invalidBankCode').regex(/^\d{6}$/, 'invalidBankCode'),
+export const confirmBankLinkSchema = z.object({
+  linkRequestId: idSchema,
+  code: z.string().regex(/^\d{6}$/),
 });
-
-export const confirmBankLinkSchema = bankCodeSchema.extend({ linkRequestId: idSchema });
 
 export const deleteBankAccountSchema = z.object({ bankAccountId: idSchema });
 

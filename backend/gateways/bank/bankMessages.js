@@ -4,8 +4,14 @@ import { z } from 'zod';
 
 // The fields that Tích reads from the bank's messages. docs/partner-bank.openapi.yaml defines them.
 
+const MAX_CREDIT_TEXT_LENGTH = 210;
+
 const timeSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
 const nameSchema = createRequiredTextSchema(140);
+// A credit has arrived whatever its texts are, so they are shortened and never refused.
+const creditTextSchema = createTextSchema(Infinity)
+  .transform((text) => [...text].slice(0, MAX_CREDIT_TEXT_LENGTH).join(''))
+  .catch('');
 
 const BOOKED_STATUSES = ['succeeded', 'reversed'];
 
@@ -34,8 +40,8 @@ const creditSchema = z
     creditId: idSchema,
     status: z.enum(BOOKED_STATUSES),
     accountNumber: idSchema,
-    sender: z.object({ name: nameSchema, bankBin: z.string(), accountNumber: z.string() }),
-    note: createTextSchema(210).optional(),
+    sender: z.object({ name: creditTextSchema, bankBin: z.string(), accountNumber: z.string() }),
+    note: creditTextSchema,
   })
   .refine(hasBookingTimes, 'a booking time is missing');
 

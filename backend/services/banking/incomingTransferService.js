@@ -1,4 +1,4 @@
-import { describeBankAccount } from '@tich/domain/bankAccounts';
+import { describeBankAccount, getBankName } from '@tich/domain/bankAccounts';
 import { AppError } from '@tich/domain/errors';
 import { calculateFee } from '@tich/domain/fees';
 import { captureRefusal } from '../../utils/captureRefusal.js';
@@ -42,7 +42,7 @@ async function creditPayee(context, transaction, report, { route, payee }) {
     type: 'receive',
     amount,
     fee,
-    counterparty: sender.name,
+    counterparty: sender.name || getBankName(sender.bankBin),
     counterpartyDetail: describeBankAccount(sender),
     note: report.note || null,
     pointId: payee.pointId,

@@ -98,7 +98,7 @@ export function AddBankAccountScreen({ navigation, route }) {
       {linkRequest && (
         <BankCodeSheet
           key={linkRequest.linkRequestId}
-          {...linkRequest}
+          linkRequest={linkRequest}
           bankName={bankName}
           isResending={codeRequest.isPending}
           onResend={requestCode}

@@ -3,34 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText.js';
 import { IconButton } from '../../components/IconButton.js';
 import { ListRow } from '../../components/ListRow.js';
-import { useCallableMutation } from '../../hooks/useCallableMutation.js';
-import { useDialog } from '../../hooks/useDialog.js';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation.js';
 import { useToast } from '../../hooks/useToast.js';
 import { BankBadge } from './BankBadge.js';
 
 export function BankAccountRow({ account }) {
   const { t } = useTranslation('banking');
-  const { confirm } = useDialog();
   const { showToast, showError } = useToast();
   const name = describeBankAccount(account);
   const hasPendingTransfer = account.pendingTransferCount > 0;
-  const deletion = useCallableMutation('deleteBankAccount', {
+  const deletion = useConfirmedMutation('deleteBankAccount', {
     onSuccess: () => showToast(t('accounts.deleted')),
-    onError: (error) => showError(error),
   });
+  const dialog = {
+    title: t('accounts.deleteTitle', { name }),
+    message: t('accounts.deleteMessage'),
+    confirmLabel: t('actions.delete'),
+  };
 
-  async function deleteAccount() {
-    if (hasPendingTransfer) {
-      showError('bankAccountInUse');
-      return;
-    }
-    const isConfirmed = await confirm({
-      title: t('accounts.deleteTitle', { name }),
-      message: t('accounts.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate({ bankAccountId: account.id });
+  function deleteAccount() {
+    if (hasPendingTransfer) showError('bankAccountInUse');
+    else deletion.confirmAndMutate(dialog, { bankAccountId: account.id });
   }
 
   return (

@@ -1,73 +1,56 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { bankCodeSchema } from '@tich/domain/schemas/banking';
 import { SECOND_MS } from '@tich/domain/time';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
-import { FormField } from '../../components/FormField.js';
 import { Sheet } from '../../components/Sheet.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useCountdown } from '../../hooks/useCountdown.js';
+import { useErrorText } from '../../hooks/useErrorText.js';
 import { useFormat } from '../../hooks/useFormat.js';
+import { CODE_LENGTH, CodeField } from '../account/CodeField.js';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
-const resolver = zodResolver(bankCodeSchema);
 
-/** Takes the bank's one-time code for the link request `linkRequestId`. */
-export function BankCodeSheet({
-  linkRequestId,
-  phoneSuffix,
-  bankName,
-  isResending,
-  onResend,
-  onLinked,
-  onClose,
-}) {
+/** Takes the bank's one-time code for `linkRequest`, and sends it at its last digit. */
+export function BankCodeSheet({ linkRequest, bankName, isResending, onResend, onLinked, onClose }) {
+  const { linkRequestId, phoneSuffix } = linkRequest;
   const { t } = useTranslation('banking');
   const { formatDuration } = useFormat();
-  const { control, handleSubmit, setError } = useForm({ resolver, defaultValues: { code: '' } });
-  const confirmation = useCallableMutation('confirmBankLink', {
+  const getErrorText = useErrorText();
+  const [code, setCode] = useState('');
+  const { mutate, reset, error, isPending } = useCallableMutation('confirmBankLink', {
     onSuccess: onLinked,
-    onError: ({ code }) => setError('code', { message: code }, { shouldFocus: true }),
+    onError: () => setCode(''),
   });
-  const confirmCode = handleSubmit(({ code }) => confirmation.mutate({ linkRequestId, code }));
   const [resendAtMs] = useState(() => Date.now() + RESEND_DELAY_MS);
-  const isExpired = confirmation.error?.code === 'bankCodeExpired';
-  const resendSeconds = useCountdown(isExpired ? null : resendAtMs);
+  const resendSeconds = useCountdown(error?.code === 'bankCodeExpired' ? null : resendAtMs);
 
-  const footer = (
-    <>
-      <Button
-        label={t('actions.confirm')}
-        isLoading={confirmation.isPending}
-        onPress={confirmCode}
-      />
-      <Button
-        variant="text"
-        label={t(resendSeconds > 0 ? 'link.resendIn' : 'link.resend', {
-          duration: formatDuration(resendSeconds),
-        })}
-        isDisabled={resendSeconds > 0}
-        isLoading={isResending}
-        onPress={onResend}
-      />
-    </>
-  );
+  function changeCode(nextCode) {
+    if (isPending) return;
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) mutate({ linkRequestId, code: nextCode });
+    else reset();
+  }
+
   return (
-    <Sheet isVisible title={t('link.codeTitle')} onClose={onClose} footer={footer}>
+    <Sheet isVisible title={t('link.codeTitle')} onClose={isPending ? undefined : onClose}>
       <AppText color="textMuted">{t('link.codeSent', { bankName, phoneSuffix })}</AppText>
-      <FormField
-        control={control}
-        name="code"
-        label={t('link.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        maxLength={6}
-        autoFocus
-        onSubmitEditing={confirmCode}
-      />
+      <CodeField value={code} onChange={changeCode} error={error && getErrorText(error)} />
+      {isPending || resendSeconds > 0 ? (
+        <AppText variant="caption" align="center">
+          {isPending
+            ? t('link.checking')
+            : t('link.resendIn', { duration: formatDuration(resendSeconds) })}
+        </AppText>
+      ) : (
+        <Button
+          variant="text"
+          label={t('link.resend')}
+          isLoading={isResending}
+          onPress={onResend}
+        />
+      )}
     </Sheet>
   );
 }

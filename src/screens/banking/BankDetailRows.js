@@ -1,15 +1,21 @@
+import { bankingErrorCodes } from '@tich/domain/errorCodes/banking';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useLanguage } from '../../hooks/useLanguage.js';
 import { formatForeignMoney, formatRate } from '../../utils/decimalText.js';
 
-/** What a receipt adds for a foreign payment, and for a transaction that the bank has reversed. */
-export function BankDetailRows({ transaction: { foreign, reversedAt } }) {
+/** What a receipt adds for a foreign payment, and for a transfer that was refused or reversed. */
+export function BankDetailRows({ transaction }) {
+  const { foreign, reversedAt, direction, failureReason } = transaction;
   const { t } = useTranslation('banking');
   const { language } = useLanguage();
   const { formatDateTime } = useFormat();
+  if (direction === 'out' && failureReason in bankingErrorCodes) {
+    return <Banner icon="wallet-outline" message={t('fundsReturned')} />;
+  }
   if (!foreign && !reversedAt) return null;
   return (
     <Card isList>

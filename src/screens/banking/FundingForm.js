@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { describeBankAccount } from '@tich/domain/bankAccounts';
 import { fundingParamsSchema } from '@tich/domain/schemas/banking';
 import { MAX_AMOUNT, MIN_AMOUNT } from '@tich/domain/schemas/common';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/AmountField.js';
@@ -34,26 +34,32 @@ function useFundingForm({ action, wallets, accounts, initialValues }) {
   const navigation = useNavigation();
   const { submit, isSubmitting } = useAuthorizedRequest(action);
   const [refusal, setRefusal] = useState(null);
+  const newestAccountId = accounts[0].id;
   const form = useForm({
     resolver,
     defaultValues: {
       walletId: initialValues.walletId ?? wallets[0].id,
-      bankAccountId: accounts[0].id,
+      bankAccountId: newestAccountId,
       amount: initialValues.amount ?? null,
     },
   });
+  // Selects an account that the user has just added.
+  useEffect(() => form.setValue('bankAccountId', newestAccountId), [form, newestAccountId]);
   const { walletId, bankAccountId, amount } = useWatch({ control: form.control });
   const wallet = wallets.find(({ id }) => id === walletId) ?? wallets[0];
   const account = accounts.find(({ id }) => id === bankAccountId) ?? accounts[0];
 
-  const confirmTransfer = form.handleSubmit(async (params) => {
-    if (action === 'withdraw' && params.amount > wallet.balance) {
+  const confirmTransfer = form.handleSubmit(async () => {
+    if (action === 'withdraw' && amount > wallet.balance) {
       form.setError('amount', { message: 'insufficientBalance' });
       return;
     }
     setRefusal(null);
     const summary = t(`${action}.summary`, { amount, name: describeBankAccount(account) });
-    const answer = await submit(params, { summary });
+    const answer = await submit(
+      { walletId: wallet.id, bankAccountId: account.id, amount },
+      { summary },
+    );
     if (answer.state === 'refused') setRefusal(answer.refusal);
     else if (answer.state !== 'cancelled') navigation.replace('FundingResult', answer.result);
   });

@@ -88,13 +88,13 @@ export function ReceiveScreen({ route }) {
       >
         {(choices) => (
           <>
+            <ReceivePoster ref={viewRef} account={account} terms={terms} />
             <DestinationPicker
               {...{ kind, choices }}
               label={t('receive.into')}
               value={account.id}
               onChange={selectAccount}
             />
-            <ReceivePoster ref={viewRef} account={account} terms={terms} />
           </>
         )}
       </QueryState>

@@ -1,4 +1,3 @@
-import { splitSearchWords } from '@tich/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.js';
@@ -10,10 +9,13 @@ import { SearchField } from '../../components/SearchField.js';
 import { CATEGORY_ICONS } from '../../constants/icons.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useRecentPayees } from '../../hooks/useRecentPayees.js';
+import { filterByText } from '../../utils/search.js';
 
-function getBadge({ category, foreign, repeatTarget }) {
-  if (category) return { icon: CATEGORY_ICONS[category], tone: 'accent' };
+const getPayeeText = (payment) => `${payment.counterparty} ${payment.counterpartyDetail}`;
+
+function getBadge({ type, category, foreign, repeatTarget }) {
   if (foreign) return { icon: 'earth' };
+  if (type === 'payment') return { icon: CATEGORY_ICONS[category ?? 'store'], tone: 'accent' };
   return { icon: repeatTarget.type === 'wallet' ? 'account-outline' : 'bank-outline' };
 }
 
@@ -21,10 +23,7 @@ function PayeeList({ payments, onSelect }) {
   const { t } = useTranslation('banking');
   const { formatDay, formatMoney } = useFormat();
   const [searchText, setSearchText] = useState('');
-  const matches = payments.filter(({ counterparty, counterpartyDetail }) => {
-    const payeeText = splitSearchWords(`${counterparty} ${counterpartyDetail}`).join(' ');
-    return splitSearchWords(searchText).every((word) => payeeText.includes(word));
-  });
+  const matches = filterByText(payments, searchText, getPayeeText);
   return (
     <>
       <SearchField label={t('payees.search')} value={searchText} onChange={setSearchText} />

@@ -1,4 +1,5 @@
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
+export const pressButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).first().click();
 
 /** Fills in Add bank account and asks for the holder's name. */
 export async function enterBankAccount(page, accountNumber) {
@@ -10,13 +11,12 @@ export async function enterBankAccount(page, accountNumber) {
 }
 
 export async function enterBankCode(page, code) {
-  await page.getByRole('textbox', { name: 'Code from the bank' }).fill(code);
-  await pressButton(page, 'Confirm');
+  await page.getByRole('textbox', { name: 'One-time code' }).fill(code);
 }
 
 /** From Home, opens `title`, Deposit or Withdraw, and confirms `amount`. */
 export async function confirmFunding(page, title, amount) {
-  await page.getByRole('button', { name: title, exact: true }).first().click();
+  await pressButton(page, title);
   await page.getByRole('textbox', { name: 'Amount' }).fill(String(amount));
   await page.getByRole('button', { name: /^Confirm/ }).click();
 }
