@@ -25,6 +25,13 @@ function convertWaitError(error) {
   return new AppError('nfcBusy', message);
 }
 
+/** iOS may have ended the scan, at its time limit, while the last card was being handled. */
+function restartIosScan() {
+  return NfcManager.restartTechnologyRequestIOS().catch((error) => {
+    throw error.message === 'No active registration' ? new NfcError.Timeout() : error;
+  });
+}
+
 /**
  * The phone's NFC radio. A wait or an exchange that fails rejects with an AppError.
  *
@@ -42,7 +49,7 @@ export function createNfcAdapter() {
   async function requestNextCard(prompt) {
     const earlierCancellation = cancellation;
     await earlierCancellation;
-    if (isSessionOpen && Platform.OS === 'ios') return NfcManager.restartTechnologyRequestIOS();
+    if (isSessionOpen && Platform.OS === 'ios') return restartIosScan();
     // Android would look for the next card only after its next presence check.
     if (isSessionOpen) await NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 });
     if (cancellation !== earlierCancellation) throw new NfcError.UserCancel();

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { relayTap } from '../services/card/cardRelay.js';
 import { createTapProof } from '../services/card/tapProof.js';
 import { createRefusedAnswer } from '../services/requests/requestDelivery.js';
+import { useAdapters } from './useAdapters.js';
 import { useAuthorizedRequest } from './useAuthorizedRequest.js';
 import { useCallableMutation } from './useCallableMutation.js';
 import { useCardSequence } from './useCardSequence.js';
@@ -44,6 +45,7 @@ function useOutcome(isMuted) {
  * the latest card's `answer`, or the `error` of a touch that decided nothing.
  */
 export function useCardReader(point, { biometricProof, choices, isEnabled, isMuted }) {
+  const { nfc } = useAdapters();
   const { submit, isSubmitting } = useAuthorizedRequest('checkIn');
   const { createCardProof, createServerProof } = biometricProof;
   const modalityLookup = useCallableMutation('listPrintedCodeModalities', {
@@ -64,9 +66,10 @@ export function useCardReader(point, { biometricProof, choices, isEnabled, isMut
     const scope = createReaderScope(pointId);
     const reading = await relayTap(relay, scope, { readsTemplates: requiresMatch });
     // Without a template the tap goes alone, so that the server refuses it and logs why.
-    await checkIn(
-      reading.templates.length > 0 ? createCardProof({ scope, reading }) : createTapProof(reading),
-    );
+    const canMatch = reading.templates.length > 0;
+    // While it scans, iOS would cover the camera with its own sheet.
+    if (canMatch) nfc.cancel();
+    await checkIn(canMatch ? createCardProof({ scope, reading }) : createTapProof(reading));
   }
 
   async function checkInByCode(payload) {

@@ -13,12 +13,13 @@ import { useAdapters } from './useAdapters.js';
  */
 export function useCardSequence({ exchange, onError, isEnabled = true }) {
   const { nfc } = useAdapters();
-  const prompt = useTranslation('card').t('tap.waiting');
+  const { t } = useTranslation('card');
   const [isReading, setIsReading] = useState(false);
   const [radioError, setRadioError] = useState(null);
   const isActive = useIsFocused() && isEnabled;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
+  const getPrompt = useEffectEvent(() => t('tap.waiting'));
   const handleError = useEffectEvent(onError);
   const handleCard = useEffectEvent(async (nfcUid) => {
     setIsReading(true);
@@ -34,7 +35,7 @@ export function useCardSequence({ exchange, onError, isEnabled = true }) {
     const updateRadioError = (error = null) => signal.aborted || setRadioError(error);
     if (!radioError) {
       readCards(nfc, {
-        prompt,
+        prompt: getPrompt(),
         signal,
         handleCard: (nfcUid) => handleCard(nfcUid),
         onError: (error) => handleError(error),
@@ -43,7 +44,7 @@ export function useCardSequence({ exchange, onError, isEnabled = true }) {
       waitUntilEnabled(nfc, signal).then(updateRadioError, updateRadioError);
     }
     return () => controller.abort();
-  }, [nfc, prompt, isActive, radioError]);
+  }, [nfc, isActive, radioError]);
 
   return {
     isReading,

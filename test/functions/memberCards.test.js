@@ -88,6 +88,20 @@ describe('an identity-only card', () => {
     await assertRefused(backend.assignCard(admin, reference, lostCard), 'cardBlocked');
   });
 
+  it('gives the co-administrator of one point no way into the others', async () => {
+    const { admin, classroom, gate, gateReference } = await createSchool();
+    const guard = await backend.createAdmin();
+    await backend.store.update(`identificationPoints/${gate.id}`, {
+      adminIds: [admin.uid, guard.uid],
+    });
+    await guard.call('blockMemberCard', gateReference);
+    await assertRefused(guard.sendRequest('unblockMemberCard', gateReference), 'cardShared');
+
+    const { card } = await backend.assignCard(guard, gateReference);
+    assert.equal((await backend.checkInAtReader(gate, card)).state, 'succeeded');
+    await assertRefused(backend.checkInAtReader(classroom, card), 'notMember');
+  });
+
   it('becomes free, and nameless, when its last point lets it go', async () => {
     const { admin, classroom, card, reference, gateReference } = await createSchool();
     await admin.call('unassignCard', reference);

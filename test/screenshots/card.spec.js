@@ -41,7 +41,7 @@ test('Touch card', async ({ backend, openApp }) => {
   await touchCard(page, card);
   await captureWhenShown(page, 'Selected to pay', 'touch-selected');
   await page.scan(merchant.point.staticQr);
-  await captureWhenShown(page, 'Verified name', 'confirm-payment');
+  await captureWhenShown(page, merchant.point.name, 'confirm-payment');
   await getButton(page, 'Back').click();
   await page.scan(await point.getLiveCode());
   await captureWhenShown(page, 'says who you are', 'confirm-check-in');

@@ -84,6 +84,22 @@ describe('readCards', () => {
     assert.deepEqual(await playEvents(testContext, events), ['a']);
   });
 
+  it('tries a card that stays on the phone again after a bad response, and not after a refusal', async (testContext) => {
+    const failTouch = (touchCount) => {
+      throw new AppError(
+        touchCount === 1 ? 'cardResponseInvalid' : 'cardBlocked',
+        'the touch failed',
+      );
+    };
+    const events = Array.from({ length: 6 }, () => [600, 'a']);
+    assert.deepEqual(await playEvents(testContext, events, failTouch), [
+      'a',
+      'cardResponseInvalid',
+      'a',
+      'cardBlocked',
+    ]);
+  });
+
   it('takes a card again at once after it was pulled away', async (testContext) => {
     const failFirstTouch = (touchCount) => {
       if (touchCount === 1) throw new AppError('cardRemoved', 'the card left');

@@ -20,6 +20,7 @@ export const cardErrorCodes = {
   cardNotOwned: 'permission-denied',
   cardInUse: 'already-exists',
   cardAlreadyLinked: 'already-exists',
+  cardShared: 'permission-denied',
   tooManyCards: 'resource-exhausted',
   tooManyCardPoints: 'resource-exhausted',
   cardWalletPending: 'failed-precondition',

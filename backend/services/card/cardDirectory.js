@@ -46,12 +46,15 @@ export async function getOwnedCard(context, reader, cardId) {
   return requireCardOwner(context, await reader.get(getCardPath(cardId)));
 }
 
-/** Returns whether the caller administers a point at which the identity-only `card` is assigned. */
+/**
+ * Returns whether the caller administers every point of the identity-only `card`. With fewer, their
+ * changes to the card would admit people at a point that is not theirs.
+ */
 export async function isCardAdministrator({ user }, reader, card) {
   if (!user.roles.includes('pointAdmin')) return false;
   const pointIds = Object.keys(card.memberIdByPointId);
   const points = await reader.getAll(pointIds.map(getPointPath));
-  return points.some((point) => point.adminIds.includes(user.id));
+  return points.length > 0 && points.every((point) => point.adminIds.includes(user.id));
 }
 
 /** Returns `card`, which may be null, if the caller owns it or administers it. */

@@ -19,6 +19,10 @@ function listMemberPaths(memberIdByPointId) {
   return Object.entries(memberIdByPointId).map((entry) => getMemberPath(...entry));
 }
 
+function writeSummaries(transaction, memberIdByPointId, card) {
+  for (const path of listMemberPaths(memberIdByPointId)) transaction.update(path, { card });
+}
+
 /** Namesakes are common, so a member code or a phone number that differs tells them apart. */
 function isSamePerson(member, other) {
   const isCompatible = (field) =>
@@ -26,7 +30,7 @@ function isSamePerson(member, other) {
   return ['fullName', 'memberCode', 'phone'].every(isCompatible);
 }
 
-/** Returns whether the active `card` already serves this person at one of the caller's points. */
+/** Returns whether the active `card` already serves this person at the caller's points. */
 async function isCardOfMember(context, transaction, { card, pointId, member }) {
   const memberIdAtPoint = card.memberIdByPointId[pointId];
   if (memberIdAtPoint) return memberIdAtPoint === member.id;
@@ -36,13 +40,13 @@ async function isCardOfMember(context, transaction, { card, pointId, member }) {
 }
 
 /** Blocks the member's earlier card for good. Returns the members that the new one takes over. */
-async function retireEarlierCard(transaction, member, newCard) {
+async function retireEarlierCard(context, transaction, member, newCard) {
   if (!member.card || member.card.id === newCard.id) return {};
   const earlierCard = await transaction.get(getCardPath(member.card.id));
   await releaseCard(transaction, earlierCard, { isLost: true });
-  for (const path of listMemberPaths(earlierCard.memberIdByPointId))
-    transaction.update(path, { card: null });
-  return earlierCard.memberIdByPointId;
+  writeSummaries(transaction, earlierCard.memberIdByPointId, null);
+  const takesOverAllPoints = await isCardAdministrator(context, transaction, earlierCard);
+  return takesOverAllPoints ? earlierCard.memberIdByPointId : {};
 }
 
 async function getAdministeredMember(context, reader, { pointId, memberId }) {
@@ -50,7 +54,7 @@ async function getAdministeredMember(context, reader, { pointId, memberId }) {
   return getMember(reader, pointId, memberId);
 }
 
-/** Gives the tapped card to a member. It replaces their earlier card wherever that one served. */
+/** Gives the tapped card to a member. It replaces their earlier card. */
 export function assignCard(context, { pointId, memberId, tap }) {
   return context.store.runTransaction(async (transaction) => {
     const member = await getAdministeredMember(context, transaction, { pointId, memberId });
@@ -62,7 +66,7 @@ export function assignCard(context, { pointId, memberId, tap }) {
       throw new AppError('cardInUse', 'the card must be unused, or assigned to the same person');
     }
     const memberIdByPointId = {
-      ...(await retireEarlierCard(transaction, member, card)),
+      ...(await retireEarlierCard(context, transaction, member, card)),
       ...card.memberIdByPointId,
       [pointId]: memberId,
     };
@@ -79,8 +83,7 @@ export function assignCard(context, { pointId, memberId, tap }) {
       holderName: member.fullName,
       memberIdByPointId,
     });
-    for (const path of listMemberPaths(memberIdByPointId))
-      transaction.update(path, { card: summary });
+    writeSummaries(transaction, memberIdByPointId, summary);
     return summary;
   });
 }
@@ -89,10 +92,11 @@ async function setMemberCardStatus(context, transaction, memberReference, status
   const member = await getAdministeredMember(context, transaction, memberReference);
   if (!member.card) throw new AppError('notFound', 'memberId must name a member who has a card');
   const card = await transaction.get(getCardPath(member.card.id));
-  transaction.update(card.path, { status });
-  for (const path of listMemberPaths(card.memberIdByPointId)) {
-    transaction.update(path, { card: summariseCard(card, status) });
+  if (status === 'active' && !(await isCardAdministrator(context, transaction, card))) {
+    throw new AppError('cardShared', 'the caller must administer every point of the card');
   }
+  transaction.update(card.path, { status });
+  writeSummaries(transaction, card.memberIdByPointId, summariseCard(card, status));
 }
 
 export function blockMemberCard(context, memberReference) {

@@ -1,23 +1,26 @@
 import { CARD_REFUSAL_CODES } from '@tich/domain/card/refusals';
 import { captureRefusal } from '../../utils/captureRefusal.js';
 import { recordRefusedCheckIn } from '../identification/checkInLog.js';
+import { identifyPerson } from '../identification/personLookup.js';
 import { getAdministeredPoint } from '../identification/pointAccess.js';
 
 async function recordRefusal(context, access, { pointId, card, reason }) {
   const point = await getAdministeredPoint(context, access, pointId);
-  const memberId = card?.memberIdByPointId[pointId] ?? null;
   // The UID is unproven, so it reveals no name beyond the point's own members.
-  const fullName = memberId ? card.holderName : null;
-  const cardLast4 = card?.last4 ?? null;
+  const { member } = card
+    ? await identifyPerson(context, access, pointId, { userId: card.ownerId, card })
+    : {};
+  const fullName = member?.fullName;
   await recordRefusedCheckIn(context, access, {
     point,
     reason,
     authMethod: 'cardTap',
     fullName,
-    memberId,
-    cardLast4,
+    memberId: member?.id,
+    memberCode: member?.memberCode,
+    cardLast4: card?.last4,
   });
-  return { fullName, cardLast4 };
+  return { fullName };
 }
 
 /**

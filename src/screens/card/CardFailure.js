@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 
-const LOOK_BY_CODE = {
+const APPEARANCE_BY_CODE = {
   nfcUnsupported: { icon: 'cellphone-nfc-off', tone: 'neutral' },
   nfcDisabled: { icon: 'cellphone-nfc-off', tone: 'warning' },
   cardWaitTimedOut: { icon: 'timer-outline', tone: 'warning' },
@@ -12,25 +13,26 @@ const LOOK_BY_CODE = {
   cardNotLinked: { icon: 'credit-card-plus-outline', tone: 'accent' },
   noConnection: { icon: 'cloud-off-outline', tone: 'warning' },
 };
-const DEFAULT_LOOK = { icon: 'credit-card-off-outline', tone: 'error' };
+const DEFAULT_APPEARANCE = { icon: 'credit-card-off-outline', tone: 'error' };
 
-/** Says why a touch failed, and offers the next step. `children` are further buttons. */
-export function CardFailure({ error, retry, children }) {
+/** Says why a touch failed, and offers a retry. `nextAction`, if given, comes before it. */
+export function CardFailure({ error, retry, nextAction }) {
   const { t } = useTranslation('card');
   const { nfc } = useAdapters();
   const getErrorText = useErrorText();
-  const action =
-    error.code === 'nfcDisabled'
-      ? { label: t('actions.openSettings'), onPress: nfc.openSettings }
-      : { label: t('actions.retry'), onPress: retry, variant: children ? 'secondary' : 'primary' };
+  const retryAction = { label: t('actions.retry'), onPress: retry };
+  const actionByCode = {
+    nfcUnsupported: false,
+    nfcDisabled: { label: t('actions.openSettings'), onPress: nfc.openSettings },
+  };
   return (
     <EmptyState
-      {...(LOOK_BY_CODE[error.code] ?? DEFAULT_LOOK)}
+      {...(APPEARANCE_BY_CODE[error.code] ?? DEFAULT_APPEARANCE)}
       title={t([`failureTitles.${error.code}`, 'failureTitles.other'])}
       message={getErrorText(error)}
-      action={error.code === 'nfcUnsupported' ? null : action}
+      action={nextAction ?? actionByCode[error.code] ?? retryAction}
     >
-      {children}
+      {nextAction && <Button variant="text" {...retryAction} />}
     </EmptyState>
   );
 }

@@ -4,16 +4,12 @@ import { useCountdown } from '../../hooks/useCountdown.js';
 import { CardFailure } from './CardFailure.js';
 import { TouchPrompt } from './TouchPrompt.js';
 
-/** Shows the state of `cardTap`, from `useCardTap`. `failureActions` follow the retry button. */
-export function CardTapView({ cardTap: { state }, isCompact, failureActions }) {
+/** Shows the state of `cardTap`, from `useCardTap`. `nextAction` is as for CardFailure. */
+export function CardTapView({ cardTap: { state }, isCompact, nextAction }) {
   const { t } = useTranslation('card');
   const remainingSeconds = useCountdown(state.endsAt ?? null);
   if (state.phase === 'failed') {
-    return (
-      <CardFailure error={state.error} retry={state.retry}>
-        {failureActions}
-      </CardFailure>
-    );
+    return <CardFailure error={state.error} retry={state.retry} nextAction={nextAction} />;
   }
   const isWaiting = state.phase === 'waiting';
   return (

@@ -21,12 +21,11 @@ export function TouchCardScreen({ navigation }) {
     if (isFocused) selectCard();
   }, [isFocused]);
 
-  const linkButton = cardTap.state.error?.code === 'cardNotLinked' && (
-    <Button
-      label={t('link.thisCard')}
-      onPress={() => navigation.replace('CardAndBiometrics', { startsLinking: true })}
-    />
-  );
+  const isNewCard = cardTap.state.error?.code === 'cardNotLinked';
+  const linkAction = {
+    label: t('link.thisCard'),
+    onPress: () => navigation.replace('CardAndBiometrics', { startsLinking: true }),
+  };
   return (
     <Screen
       title={t('tap.title')}
@@ -35,7 +34,7 @@ export function TouchCardScreen({ navigation }) {
       }
     >
       <OfflineBanner />
-      <CardTapView cardTap={cardTap} failureActions={linkButton} />
+      <CardTapView cardTap={cardTap} nextAction={isNewCard ? linkAction : null} />
     </Screen>
   );
 }

@@ -9,6 +9,14 @@ const PRESENCE_GAP_MS = 1_500;
 /** iOS ends a scan after a minute, and takes seconds to start the next. */
 const SCAN_RESTART_MS = 6_000;
 
+/** A card that is still there after one of these errors is tried again, after this delay. */
+const RETRY_DELAY_MS_BY_CODE = {
+  cardRemoved: 0,
+  cardResponseInvalid: 1_000,
+  tapExpired: 1_000,
+  noConnection: 2_000,
+};
+
 const ERROR_CODE_BY_AVAILABILITY = { disabled: 'nfcDisabled', unsupported: 'nfcUnsupported' };
 
 function waitFor(durationMs) {
@@ -75,25 +83,28 @@ export function readCards(nfc, { prompt, signal, handleCard, onError }) {
     }
   }
 
-  /** Returns whether the card may still be on the phone. */
+  /** Returns the delay before the same card may be tried again, if it may. */
   async function handleTouch(nfcUid) {
     try {
       await handleCard(nfcUid);
-      return true;
+      return undefined;
     } catch (error) {
       if (!signal.aborted) onError(error);
-      return error.code !== 'cardRemoved';
+      return RETRY_DELAY_MS_BY_CODE[error.code];
     }
   }
 
   return runWithRadio(nfc, signal, async () => {
     while (!signal.aborted) {
       const nfcUid = await waitForNextCard();
-      if (!nfcUid) continue;
-      const isSameTouch = nfcUid === presence.nfcUid && Date.now() < presence.endsAt;
-      if (isSameTouch) await waitFor(REPORT_INTERVAL_MS);
-      const isPresent = isSameTouch || (await handleTouch(nfcUid));
-      presence = { nfcUid, endsAt: isPresent ? Date.now() + PRESENCE_GAP_MS : 0 };
+      if (nfcUid && (nfcUid !== presence.nfcUid || Date.now() >= presence.endsAt)) {
+        const retryDelayMs = await handleTouch(nfcUid);
+        const endsAt = Date.now() + (retryDelayMs ?? PRESENCE_GAP_MS);
+        presence = { nfcUid, endsAt, isCounted: retryDelayMs === undefined };
+      } else {
+        await waitFor(REPORT_INTERVAL_MS);
+        if (nfcUid && presence.isCounted) presence.endsAt = Date.now() + PRESENCE_GAP_MS;
+      }
     }
   });
 }

@@ -107,6 +107,16 @@ test('restarts discovery for the next card without a delay', async () => {
   expect(NfcManager.restartTechnologyRequestIOS).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
 });
 
+(isAndroid ? test.skip : test)(
+  'reports a scan that iOS ended between two cards as a timeout',
+  async () => {
+    await nfc.waitForCard(WAIT_OPTIONS);
+    NfcManager.restartTechnologyRequestIOS.mockRejectedValue(new Error('No active registration'));
+    await expect(nfc.waitForCard(WAIT_OPTIONS)).rejects.toMatchObject({ code: 'cardWaitTimedOut' });
+    expect(await nfc.waitForCard(WAIT_OPTIONS)).toBe('04aabbccddeeff');
+  },
+);
+
 test('cancels an open session once, and opens none for a wait that was cancelled first', async () => {
   await nfc.waitForCard(WAIT_OPTIONS);
   nfc.cancel();
