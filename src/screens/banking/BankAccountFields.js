@@ -49,7 +49,7 @@ export function BankAccountFields({ control, onSubmit }) {
         control={control}
         name="accountNumber"
         label={t('link.accountNumber')}
-        // Some banks allow letters, so the keypad starts on digits and can switch.
+        // Some banks allow letters. iOS starts on its digits; Android shows the full keyboard.
         keyboardType="numbers-and-punctuation"
         autoCapitalize="characters"
         autoCorrect={false}

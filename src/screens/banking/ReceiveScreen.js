@@ -80,7 +80,7 @@ export function ReceiveScreen({ route }) {
         value={kind}
         onChange={setKind}
       />
-      <ArrivalBanner />
+      {kind === 'wallet' && <ArrivalBanner />}
       <QueryState
         query={query}
         skeleton={<Skeleton height={440} radius={radii.dialog} />}
