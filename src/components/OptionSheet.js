@@ -1,25 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { splitSearchWords } from '@tich/domain/text';
+import { filterByText } from '../utils/search.js';
 import { EmptyState } from './EmptyState.js';
 import { Icon } from './Icon.js';
 import { ListRow } from './ListRow.js';
 import { SearchField } from './SearchField.js';
 import { Sheet } from './Sheet.js';
 
-function filterOptions(options, searchText) {
-  const searchWords = splitSearchWords(searchText);
-  return options.filter(({ label, description = '' }) => {
-    const optionText = splitSearchWords(`${label} ${description}`).join(' ');
-    return searchWords.every((word) => optionText.includes(word));
-  });
-}
+const getOptionText = ({ label, description = '' }) => `${label} ${description}`;
 
 function OptionList({ title, options, value, onSelect, isSearchable }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const visibleOptions = filterOptions(options, searchText);
+  const visibleOptions = filterByText(options, searchText, getOptionText);
   return (
     <>
       {isSearchable && (

@@ -4,6 +4,7 @@ import {
   fillField,
   fillOrderLine,
   getVisibleText,
+  openOrder,
   openTill,
   pressButton,
 } from '../support/browser/merchantPages.js';
