@@ -24,13 +24,14 @@ const QUERY_FACTORY_BY_LIST = {
   inside: () => [occupantsQuery, { direction: 'in' }],
 };
 
-/**
- * Today's `day` key, `presentCount`, `excusedCount`, `absentCount`, `refusedCount`, `arrivalCount`
- * and `insideCount`, kept current.
- */
+/** The server's `day` key and the counts of `getTodaySummary`, kept current. */
 export function useTodaySummary(pointId) {
   const query = useCallableQuery('getTodaySummary', { pointId }, TODAY_OPTIONS);
   return useRefreshOnCheckIn(pointId, query);
+}
+
+export function useMemberCount(pointId) {
+  return useCallableQuery('getTodaySummary', { pointId }).data?.memberCount;
 }
 
 export function useTodayArrivals(pointId) {

@@ -93,8 +93,8 @@ test('a code and a number each belong to one member, until that member is remove
 
 test('lists members by given name, and finds them by name, code or number', async () => {
   const point = await createPoint();
-  await point.importRoster('HS7001,Đỗ Đức Đạt,0912000003\nHS8002,Vũ Văn An,\nHS8003,Bùi Hải Yến,');
-  assert.deepEqual(await listNames(point), ['Vũ Văn An', 'Đỗ Đức Đạt', 'Bùi Hải Yến']);
+  await point.importRoster('HS7001,Đỗ Đức Đạt,0912000003\nHS8002,Vũ Văn An,\nHS8003,Bùi Mỹ Duyên,');
+  assert.deepEqual(await listNames(point), ['Vũ Văn An', 'Bùi Mỹ Duyên', 'Đỗ Đức Đạt']);
 
   for (const text of ['dat', 'ĐỨC Đ', 'do duc dat', 'hs7', '0912 000', '+84 912']) {
     const searchToken = createMemberSearchToken(text);

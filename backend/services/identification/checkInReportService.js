@@ -3,10 +3,11 @@ import {
   arrivalsQuery,
   dayVisitsQuery,
   latestArrivalsQuery,
+  membersQuery,
+  occupantsQuery,
   pointCheckInsQuery,
 } from '@tich/domain/queries/identification';
 import { MINUTE_MS, addDays, addDuration, getDayKey, getDayStart } from '@tich/domain/time';
-import { countOccupants } from './occupancyCounter.js';
 import { getAdministeredPoint } from './pointAccess.js';
 
 // Check-ins write no shared total, so that people at one point never wait for each other. These
@@ -38,16 +39,20 @@ export async function countCheckIns(context, { fromDay, toDay, ...filters }) {
 export async function getTodaySummary(context, { pointId }) {
   const today = await authorizeToday(context, pointId);
   const { day } = today;
-  const [presentCount, excusedCount, absentCount, refusedCount, arrivalCount, insideCount] =
-    await Promise.all([
-      countMatches(context, dayVisitsQuery, { ...today, result: 'admitted' }),
-      countMatches(context, dayVisitsQuery, { ...today, result: 'excused' }),
-      countMatches(context, absentMembersQuery, { pointId, unmarkedOn: day, validOn: day }),
-      countMatches(context, pointCheckInsQuery, { ...today, result: 'refused' }),
-      countMatches(context, arrivalsQuery, { ...today, isArrival: true }),
-      countOccupants(context.store, pointId),
-    ]);
-  return { day, presentCount, excusedCount, absentCount, refusedCount, arrivalCount, insideCount };
+  const queryByCountName = {
+    memberCount: [membersQuery],
+    presentCount: [dayVisitsQuery, { result: 'admitted' }],
+    excusedCount: [dayVisitsQuery, { result: 'excused' }],
+    absentCount: [absentMembersQuery, { unmarkedOn: day, validOn: day }],
+    refusedCount: [pointCheckInsQuery, { result: 'refused' }],
+    arrivalCount: [arrivalsQuery, { isArrival: true }],
+    insideCount: [occupantsQuery, { direction: 'in' }],
+  };
+  const entries = Object.entries(queryByCountName).map(async ([name, [definition, values]]) => [
+    name,
+    await countMatches(context, definition, { ...today, ...values }),
+  ]);
+  return { day, ...Object.fromEntries(await Promise.all(entries)) };
 }
 
 /** Returns the narrowest BUCKET_COUNT intervals of the day that cover both times. */

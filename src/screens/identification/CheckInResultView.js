@@ -72,6 +72,18 @@ function ResultText({ children, ...textProps }) {
   );
 }
 
+function ResultDetails({ checkIn }) {
+  const { t } = useTranslation('identification');
+  const { formatRecentTime } = useFormat();
+  const details = [
+    t(`purposes.${checkIn.purpose}`),
+    checkIn.serviceLevel,
+    // No-break spaces keep the time from standing alone on a line.
+    [getMethodText(checkIn, t), formatRecentTime(checkIn.createdAt)].join('\u00A0·\u00A0'),
+  ];
+  return <ResultText>{joinDetails(...details)}</ResultText>;
+}
+
 function getAdmissionNote({ isRepeat, direction, durationMs }, t) {
   if (direction === 'out') return t('result.out', { stay: getStayText(durationMs, t) });
   if (direction === 'in') return t('result.in');
@@ -81,12 +93,10 @@ function getAdmissionNote({ isRepeat, direction, durationMs }, t) {
 /** The whole screen for an `answer` of `checkIn`, made to be read at arm's length. */
 export function CheckInResultView({ answer, title, actions, footer, onClose }) {
   const { t } = useTranslation('identification');
-  const { formatRecentTime } = useFormat();
   const getErrorText = useErrorText();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const checkIn = answer.result?.checkIn;
   const isAdmitted = answer.state === 'succeeded';
-  const hasTicket = Boolean(checkIn?.queueNumber);
 
   return (
     <Screen
@@ -98,9 +108,7 @@ export function CheckInResultView({ answer, title, actions, footer, onClose }) {
       footer={footer}
     >
       <View style={[styles.content, isCompact && styles.compactContent]}>
-        {!(isCompact && hasTicket) && (
-          <ResultBadge isAdmitted={isAdmitted} size={isCompact ? 72 : 140} />
-        )}
+        <ResultBadge isAdmitted={isAdmitted} size={isCompact ? 64 : 140} />
         <View role="alert" aria-live="assertive" style={styles.texts}>
           <FittedText role="heading" aria-level={2} variant="display" color="onDark">
             {t(isAdmitted ? 'outcomes.admitted' : 'outcomes.refused')}
@@ -109,17 +117,9 @@ export function CheckInResultView({ answer, title, actions, footer, onClose }) {
           <ResultText variant={isCompact ? 'section' : 'header'}>
             {isAdmitted ? getAdmissionNote(checkIn, t) : getErrorText(answer.refusal)}
           </ResultText>
-          <ResultText>
-            {checkIn &&
-              joinDetails(
-                t(`purposes.${checkIn.purpose}`),
-                checkIn.serviceLevel,
-                getMethodText(checkIn, t),
-                formatRecentTime(checkIn.createdAt),
-              )}
-          </ResultText>
+          {checkIn && <ResultDetails checkIn={checkIn} />}
         </View>
-        {hasTicket && <QueueTicket queueNumber={checkIn.queueNumber} />}
+        {checkIn?.queueNumber > 0 && <QueueTicket queueNumber={checkIn.queueNumber} />}
         <RunningClock />
       </View>
     </Screen>

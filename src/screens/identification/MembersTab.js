@@ -5,8 +5,9 @@ import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { PagedList } from '../../components/PagedList.js';
 import { SearchField } from '../../components/SearchField.js';
+import { ShortcutRow } from '../../components/ShortcutRow.js';
 import { useMembers } from '../../hooks/useMembers.js';
-import { CompactActions } from './CompactActions.js';
+import { useMemberCount } from '../../hooks/useToday.js';
 import { MemberRow } from './MemberRow.js';
 
 export function MembersTab({ point }) {
@@ -14,6 +15,7 @@ export function MembersTab({ point }) {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const query = useMembers(point.id, searchText);
+  const memberCount = useMemberCount(point.id);
   const hasNoMembers = !searchText && !query.isFiltered && query.data?.length === 0;
 
   const createAction = (name, icon, routeName) => ({
@@ -28,7 +30,7 @@ export function MembersTab({ point }) {
   const header = !hasNoMembers && (
     <>
       <SearchField label={t('members.search')} value={searchText} onChange={setSearchText} />
-      {!searchText && <CompactActions actions={[addAction, importAction, cardsAction]} />}
+      {!searchText && <ShortcutRow shortcuts={[addAction, importAction, cardsAction]} />}
     </>
   );
   const empty = hasNoMembers ? (
@@ -47,6 +49,9 @@ export function MembersTab({ point }) {
   return (
     <PagedList
       {...{ query, header, empty }}
+      getSectionTitle={() =>
+        memberCount && !searchText ? t('members.count', { count: memberCount }) : null
+      }
       renderItem={(member) => (
         <MemberRow
           member={member}

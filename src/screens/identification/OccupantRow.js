@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@tich/domain/time';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow.js';
-import { StatusPill } from '../../components/StatusPill.js';
 import { useConfirmedMutation } from '../../hooks/useConfirmedMutation.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -27,8 +26,8 @@ export function OccupantRow({ visit }) {
       subtitle={joinDetails(
         visit.serviceLevel,
         t('today.since', { time: formatRecentTime(visit.createdAt) }),
+        getStayText(nowMs - visit.createdAt, t),
       )}
-      trailing={<StatusPill label={getStayText(nowMs - visit.createdAt, t)} />}
       isDisabled={exiting.isPending}
       onPress={() =>
         exiting.confirmAndMutate(dialog, { pointId: visit.idPointId, visitId: visit.id })

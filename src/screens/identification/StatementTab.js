@@ -1,6 +1,7 @@
 import { CHECK_IN_RESULTS } from '@tich/domain/identification';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { DateRangePicker } from '../../components/DateRangePicker.js';
 import { EmptyState } from '../../components/EmptyState.js';
@@ -10,7 +11,6 @@ import { useCheckInExport } from '../../hooks/useCheckInExport.js';
 import { usePointCheckIns } from '../../hooks/useCheckIns.js';
 import { createPresetRange } from '../../utils/dateRanges.js';
 import { CheckInList } from './CheckInList.js';
-import { CompactActions } from './CompactActions.js';
 import { MemberFilter } from './MemberFilter.js';
 
 const MAX_DAY_COUNT = 366;
@@ -20,16 +20,12 @@ function ExportActions({ point, filters }) {
   const { exportStatement, exportGrid, progress, isExporting } = useCheckInExport(point, filters);
   if (isExporting) return <ProgressBar progress={progress} label={t('export.progress')} />;
   return (
-    <CompactActions
-      actions={[
-        { icon: 'tray-arrow-down', label: t('actions.exportCsv'), onPress: exportStatement },
-        point.purpose === 'attendance' && {
-          icon: 'table-arrow-down',
-          label: t('export.grid'),
-          onPress: exportGrid,
-        },
-      ]}
-    />
+    <ChipRow>
+      <Chip icon="tray-arrow-down" label={t('actions.exportCsv')} onPress={exportStatement} />
+      {point.purpose === 'attendance' && (
+        <Chip icon="tray-arrow-down" label={t('export.grid')} onPress={exportGrid} />
+      )}
+    </ChipRow>
   );
 }
 
