@@ -1,9 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { modelName, osName } from 'expo-device';
 import * as localAuthentication from 'expo-local-authentication';
 import * as secureStore from 'expo-secure-store';
-import { getReactNativePersistence } from 'firebase/auth';
 import { App } from './App.js';
 import { captureAdapter } from './src/adapters/captureAdapter.js';
 import { createConnectivityAdapter } from './src/adapters/connectivityAdapter.js';
@@ -16,10 +14,11 @@ import { mapsAdapter } from './src/adapters/mapsAdapter.js';
 import { scannerAdapter } from './src/adapters/scannerAdapter.js';
 import { sharingAdapter } from './src/adapters/sharingAdapter.js';
 import { loadConfig } from './src/config/loadConfig.js';
+import { nativeAuthPersistence } from './src/services/authPersistence.js';
 import { initializeFirebase } from './src/services/firebase.js';
 
 const config = loadConfig();
-initializeFirebase(config, getReactNativePersistence(AsyncStorage));
+initializeFirebase(config, nativeAuthPersistence);
 
 const adapters = {
   capture: captureAdapter,

@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     margin: -spacing.sm,
     backgroundColor: colors.background,
   },
-  copyButton: { margin: -spacing.md, marginLeft: -spacing.lg },
+  copyButton: { margin: -spacing.md, marginLeft: -spacing.xs },
 });

@@ -7,7 +7,7 @@ import { colors, radii, sizes, spacing } from '../../constants/theme.js';
 
 const GAP = spacing.md;
 // How much narrower a card is when another follows it, whose edge then shows.
-const PEEK_WIDTH = spacing.xl;
+const PEEK_WIDTH = spacing.md;
 
 export function WalletCarousel({ wallets, isBalanceHidden, pageIndex, onPageChange }) {
   const { t } = useTranslation('payment');
