@@ -1,9 +1,34 @@
+import { randomInt } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { convertSnapshot } from './documents.js';
 import { createReader } from './reader.js';
 import { runTransactionAttempt } from './transaction.js';
 import { createWriter } from './writer.js';
 
 const MAX_TRANSACTION_ATTEMPT_COUNT = 8;
+const MAX_CONFLICT_COUNT = 40;
+const CONFLICT_BACKOFF_MS = 60;
+// gRPC's ALREADY_EXISTS and FAILED_PRECONDITION, with which a `compareAndSet` loses a race.
+const CONFLICT_GRPC_CODES = [6, 9];
+const GRPC_ABORTED = 10;
+
+async function runTransaction(firestore, work, conflictCount = 0) {
+  let usesCompareAndSet = false;
+  const onCompareAndSet = () => {
+    usesCompareAndSet = true;
+  };
+  try {
+    return await firestore.runTransaction(
+      (transaction) => runTransactionAttempt(firestore, transaction, work, onCompareAndSet),
+      { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT },
+    );
+  } catch (error) {
+    if (!usesCompareAndSet || !CONFLICT_GRPC_CODES.includes(error.code)) throw error;
+    if (conflictCount === MAX_CONFLICT_COUNT) throw Object.assign(error, { code: GRPC_ABORTED });
+    await setTimeout(randomInt(CONFLICT_BACKOFF_MS * Math.min(conflictCount + 1, 5)));
+    return runTransaction(firestore, work, conflictCount + 1);
+  }
+}
 
 function createDirectReader(firestore, read) {
   return createReader(firestore, {
@@ -45,12 +70,6 @@ export function createFirestoreStore(firestore) {
     },
 
     /** Runs `work(transaction)` serialisably. Under contention it runs again: no side effects. */
-    runTransaction: (work) =>
-      firestore.runTransaction(
-        (transaction) => runTransactionAttempt(firestore, transaction, work),
-        {
-          maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT,
-        },
-      ),
+    runTransaction: (work) => runTransaction(firestore, work),
   };
 }

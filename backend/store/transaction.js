@@ -21,7 +21,12 @@ function reportClosureAsAbort(error) {
  * are buffered until `work` ends, so services may read after another has written. A read returns
  * the state before the transaction, never a buffered write.
  */
-export async function runTransactionAttempt(firestore, firestoreTransaction, work) {
+export async function runTransactionAttempt(
+  firestore,
+  firestoreTransaction,
+  work,
+  onCompareAndSet,
+) {
   const writes = [];
   const postedLines = [];
   const loader = new DataLoader(async (paths) => {
@@ -39,6 +44,24 @@ export async function runTransactionAttempt(firestore, firestoreTransaction, wor
     ...createWriter(firestore, (write) => {
       writes.push(write);
     }),
+
+    /**
+     * Writes `getFields(document)` to a counter that many callers change at once. The read takes no
+     * lock, since callers who all hold a read lock and then write deadlock until a timeout. The
+     * write fails if the document has changed, and the transaction runs again.
+     */
+    async compareAndSet(path, getFields) {
+      const snapshot = await firestore.doc(path).get();
+      const fields = getFields(convertSnapshot(snapshot));
+      const precondition = { lastUpdateTime: snapshot.updateTime };
+      onCompareAndSet();
+      writes.push((batch) =>
+        snapshot.exists
+          ? batch.update(snapshot.ref, fields, precondition)
+          : batch.create(snapshot.ref, fields),
+      );
+      return fields;
+    },
 
     /** The journal lines among the buffered writes, which the ledger adds to what it reads. */
     postedLines,
