@@ -1,3 +1,4 @@
+import { createBrowserLogin } from '../client/createBrowserLogin.js';
 import { ACCEPTANCE_CHECKS } from '../seed/acceptanceChecks.js';
 
 export function listChecks() {
@@ -7,5 +8,5 @@ export function listChecks() {
 /** Creates the starting state of check `number`. Returns its login and its stand-in values. */
 export async function prepareCheck(backend, { number }) {
   const { user, ...standIns } = await ACCEPTANCE_CHECKS[number - 1].prepare(backend);
-  return { login: user.login, standIns };
+  return { login: await createBrowserLogin(backend, user.uid), standIns };
 }

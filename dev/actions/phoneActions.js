@@ -1,20 +1,18 @@
+import { createBrowserLogin } from '../client/createBrowserLogin.js';
 import { TEST_LOGINS } from '../seed/neighbourhood.js';
 import { runAllJobs } from '../stack/jobTimer.js';
 
 const INBOX_MESSAGE_COUNT = 4;
 
 export function listTestLogins({ neighbourhood }) {
-  if (!neighbourhood) return [];
   return Object.entries(TEST_LOGINS).map(([key, profile]) => {
     const { uid, pin } = neighbourhood.accounts[key];
     return { ...profile, key, uid, pin };
   });
 }
 
-/** Returns a test login with a token that holds the account's current roles. */
-export async function getTestLogin({ neighbourhood }, { key }) {
-  const account = neighbourhood.accounts[key];
-  return { ...account.login, ...(await account.call('renewSession')) };
+export function getTestLogin(backend, { key }) {
+  return createBrowserLogin(backend, backend.neighbourhood.accounts[key].uid);
 }
 
 export function listMessages({ sms }) {

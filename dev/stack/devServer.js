@@ -31,7 +31,7 @@ export function createAppSettings(stack) {
 /** Serves what dev/app needs: the stack's addresses, the panel's actions and the web export. */
 export async function startDevServer(stack, backend) {
   const app = express();
-  app.use(cors({ origin: getServiceUrl(stack, 'app') }));
+  app.use(cors({ origin: [getServiceUrl(stack, 'app'), `http://localhost:${stack.ports.app}`] }));
   app.get('/dev/settings', (_request, response) => response.json(createAppSettings(stack)));
   app.get('/dev/decoder.wasm', (_request, response) =>
     response.sendFile(DECODER_PATH, { dotfiles: 'allow' }),

@@ -16,6 +16,7 @@ const fixturePath = path.join(stack.stateDirectory, 'screenFixture.json');
 await writeFile(fixturePath, JSON.stringify({ settings, ...routeCases }));
 
 const { firebaseOptions, functionsUrl } = settings.config;
+// Without --forceExit, the timers of the query caches keep Jest running for minutes.
 const { exitCode = 1 } = await execa(
   'jest',
   ['--runInBand', '--forceExit', ...process.argv.slice(2)],

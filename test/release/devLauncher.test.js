@@ -52,9 +52,9 @@ async function prepareCheck(number) {
 
 before(async () => {
   launcher = runNode(['dev/start.js']);
-  for await (const line of launcher) {
-    output += `${line}\n`;
-    if (line.includes('Ctrl-C')) break;
+  for await (const chunk of launcher.stdout.iterator({ destroyOnReturn: false })) {
+    output += chunk;
+    if (output.includes('Ctrl-C')) break;
   }
   if (!output.includes('Ctrl-C')) throw new Error((await launcher).stderr);
   browser = await chromium.launch(createLaunchOptions());
@@ -103,15 +103,34 @@ test("a code on one login's screen can be scanned from another", async () => {
   await waitForText(app, 'Transfer fee');
 });
 
+test('a test login signs out, gets its code in the inbox, and signs in again', async () => {
+  await openTab(page, 'Accounts');
+  await restartApp('Sign in: Vũ Gia Khánh');
+  await openTab(app, 'Profile');
+  await pressButton(app, 'Sign out');
+  await pressButton(app.getByRole('dialog'), 'Sign out');
+  await app.getByRole('textbox', { name: 'Phone number' }).fill('0900000006');
+  await pressButton(app, 'Send code');
+  await waitForText(page.getByRole('region', { name: 'SMS inbox' }), /^\d{6}$/);
+  await restartApp('Sign in: Vũ Gia Khánh');
+  await openTab(app, 'Profile');
+});
+
 test('each acceptance check has a starting state', async () => {
   for (let number = 1; number <= ACCEPTANCE_CHECKS.length; number++) {
     await prepareCheck(number);
     await openTab(app, 'Scan');
     if (SCAN_TEXT_BY_CHECK[number]) await waitForText(app, SCAN_TEXT_BY_CHECK[number]);
   }
+  await pressButton(app, 'Touch card');
+  await openTab(page, 'Cards');
+  await pressButton(page, 'Touch: Added card 1');
+  await waitForText(app, 'Card wallet');
 });
 
-test('a payment that the network sends twice moves money once, and the ledger audits', async () => {
+test('a day later, a payment that is sent twice moves money once, and the ledger audits', async () => {
+  await openTab(page, 'Phone');
+  await Promise.all([page.waitForResponse(/advanceClock/), pressButton(page, '+1 day')]);
   await prepareCheck(5);
   await openTab(app, 'Scan');
   await pressButton(app, /^Confirm/);

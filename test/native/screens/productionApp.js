@@ -1,3 +1,4 @@
+import './mockHardware.js';
 import { readFileSync } from 'node:fs';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { render, screen, waitFor } from '@testing-library/react-native/pure';

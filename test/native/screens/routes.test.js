@@ -1,10 +1,10 @@
-import './mockHardware.js';
+// First, so that its mocks are registered before any screen loads.
+import { fixture, launchApp, navigation, waitUntilLoaded } from './productionApp.js';
 import { cleanup, screen } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import common from '../../../src/i18n/en/common.json';
 import { stackRoutes, tabRoutes } from '../../../src/navigation/routes.js';
 import { accountRoutes } from '../../../src/screens/account/routes.js';
-import { fixture, launchApp, navigation, waitUntilLoaded } from './productionApp.js';
 
 const FAILURE_TEXTS = [
   common.crash.title,

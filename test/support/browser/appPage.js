@@ -37,7 +37,7 @@ function createDriver(page) {
  * `preparePage(page)` runs before the app loads, and other options go to `newContext`.
  */
 export async function openAppPage({ browser, backend: { stack } }, account, options = {}) {
-  const { language = 'en', standIns, preparePage, path = '/?app', ...contextOptions } = options;
+  const { language = 'en', standIns, preparePage, ...contextOptions } = options;
   const origin = getServiceUrl(stack, 'devServer');
   const pendingLogin = account?.login ?? null;
   const localStorage = Object.entries({ ...standIns, runId: stack.runId, pendingLogin }).map(
@@ -53,7 +53,7 @@ export async function openAppPage({ browser, backend: { stack } }, account, opti
   const page = await context.newPage();
   Object.assign(page, createDriver(page));
   await preparePage?.(page);
-  await page.goto(origin + path);
+  await page.goto(`${origin}/?app`);
   await page.locator('#root > *').first().waitFor({ state: 'attached' });
   return page;
 }

@@ -1,1 +1,0 @@
-export { createTestFactories, TEST_POINT } from '../../dev/client/createTestFactories.js';
