@@ -7,6 +7,7 @@ import { callFunction } from '../services/functionsService.js';
 import { createRequestJournal } from '../services/requests/requestJournal.js';
 import { createRequest, runRequest } from '../services/requests/requestRunner.js';
 import { ServiceError } from '../services/serviceError.js';
+import { runAfterPaint } from '../utils/runAfterPaint.js';
 import { usePhoneProof } from './usePhoneProof.js';
 import { hasRecoveredRequests } from './useRequestRecovery.js';
 import { useSession } from './useSession.js';
@@ -70,7 +71,9 @@ export function useAuthorizedRequest(action) {
     Keyboard.dismiss();
     try {
       const answer = await sendRequest(requestRef.current, params, options);
-      if (answer.state !== 'cancelled' && !options.keepsQueries) queryClient.invalidateQueries();
+      if (answer.state !== 'cancelled' && !options.keepsQueries) {
+        runAfterPaint(() => queryClient.invalidateQueries());
+      }
       return answer;
     } catch (error) {
       showError(error);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
@@ -13,7 +14,9 @@ import { WalletOverview } from './WalletOverview.js';
 
 export function HomeScreen() {
   const { t } = useTranslation('payment');
-  const walletsQuery = useWallets();
+  // Under a payment's screens, Home would redraw just when the result should.
+  const isFocused = useIsFocused();
+  const walletsQuery = useWallets({ subscribed: isFocused });
   const [isBalanceHidden = true, setIsBalanceHidden] = usePreference('isBalanceHidden', false);
   const hasWallets = walletsQuery.data?.length > 0;
 
@@ -38,7 +41,9 @@ export function HomeScreen() {
             {!hasWallets && <CreateWalletOffer />}
             <WalletOverview wallets={wallets} isBalanceHidden={isBalanceHidden} />
             <HomeShortcuts wallets={wallets} />
-            {hasWallets && <RecentTransactions areAmountsHidden={isBalanceHidden} />}
+            {hasWallets && (
+              <RecentTransactions isLive={isFocused} areAmountsHidden={isBalanceHidden} />
+            )}
           </>
         )}
       </QueryState>

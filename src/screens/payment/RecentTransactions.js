@@ -8,10 +8,10 @@ import { SectionHeader } from '../../components/SectionHeader.js';
 import { TransactionRow } from '../../components/TransactionRow.js';
 import { useRecentTransactions } from '../../hooks/useRecentTransactions.js';
 
-export function RecentTransactions({ areAmountsHidden }) {
+export function RecentTransactions({ isLive, areAmountsHidden }) {
   const { t } = useTranslation('payment');
   const navigation = useNavigation();
-  const query = useRecentTransactions();
+  const query = useRecentTransactions({ subscribed: isLive });
   // With data, the wallets above already carry the banner for stale data.
   if (!query.data) return <QueryState query={query} />;
 

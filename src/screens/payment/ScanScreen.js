@@ -30,7 +30,10 @@ export function ScanScreen({ navigation, route }) {
     } else if (type === 'payment') {
       const target = { type: 'code', payload };
       prefetchPayee(target);
-      navigation.navigate('ConfirmPayment', { target, card, walletId: card?.walletId });
+      // Navigating renders synchronously. In a later task, the round trip overlaps that render.
+      setTimeout(() =>
+        navigation.navigate('ConfirmPayment', { target, card, walletId: card?.walletId }),
+      );
     } else {
       navigation.navigate(ROUTE_NAME_BY_CODE_TYPE[type], { payload, card });
     }
