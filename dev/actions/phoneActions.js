@@ -5,6 +5,7 @@ import { runAllJobs } from '../stack/jobTimer.js';
 const INBOX_MESSAGE_COUNT = 4;
 
 export function listTestLogins({ neighbourhood }) {
+  if (!neighbourhood) return [];
   return Object.entries(TEST_LOGINS).map(([key, profile]) => {
     const { uid, pin } = neighbourhood.accounts[key];
     return { ...profile, key, uid, pin };

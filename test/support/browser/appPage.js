@@ -34,10 +34,11 @@ function createDriver(page) {
 /**
  * Opens dev/app in a new browser context, signed in as `account` unless it is null. Returns the
  * Playwright page with the driver's methods. `standIns` holds the initial stand-in values,
- * `preparePage(page)` runs before the app loads, and other options go to `newContext`.
+ * `preparePage(page)` runs before the app loads, `path: '/'` adds the dev panel,
+ * and other options go to `newContext`.
  */
 export async function openAppPage({ browser, backend: { stack } }, account, options = {}) {
-  const { language = 'en', standIns, preparePage, ...contextOptions } = options;
+  const { language = 'en', standIns, preparePage, path = '/?app', ...contextOptions } = options;
   const origin = getServiceUrl(stack, 'devServer');
   const pendingLogin = account?.login ?? null;
   const localStorage = Object.entries({ ...standIns, runId: stack.runId, pendingLogin }).map(
@@ -53,7 +54,7 @@ export async function openAppPage({ browser, backend: { stack } }, account, opti
   const page = await context.newPage();
   Object.assign(page, createDriver(page));
   await preparePage?.(page);
-  await page.goto(`${origin}/?app`);
+  await page.goto(origin + path);
   await page.locator('#root > *').first().waitFor({ state: 'attached' });
   return page;
 }
