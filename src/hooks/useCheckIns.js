@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { CONFIRMATION_TIMEOUT_MS } from '@tich/domain/identification';
 import { ownCheckInsQuery, pointCheckInsQuery } from '@tich/domain/queries/identification';
@@ -22,9 +23,10 @@ export function useRefreshOnCheckIn(pointId, query) {
   const latestId = data?.[0]?.id;
   const lastRefreshRef = useRef({ latestId, timeMs: 0 });
   const { refetch } = query;
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (latestId === lastRefreshRef.current.latestId) return undefined;
+    if (!isFocused || latestId === lastRefreshRef.current.latestId) return undefined;
     const delayMs = lastRefreshRef.current.timeMs + MIN_REFRESH_INTERVAL_MS - Date.now();
     const refreshQuery = () => {
       lastRefreshRef.current = { latestId, timeMs: Date.now() };
@@ -32,7 +34,7 @@ export function useRefreshOnCheckIn(pointId, query) {
     };
     const timer = setTimeout(refreshQuery, Math.max(0, delayMs));
     return () => clearTimeout(timer);
-  }, [latestId, refetch]);
+  }, [isFocused, latestId, refetch]);
 
   return query;
 }

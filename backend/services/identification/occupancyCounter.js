@@ -9,7 +9,7 @@ function getCounterPath(pointId) {
   return `${getPointPath(pointId)}/counters/occupancy`;
 }
 
-export async function countOccupants(reader, pointId) {
+async function countOccupants(reader, pointId) {
   return (await reader.aggregate(occupantsQuery, { pointId, direction: 'in' })).count;
 }
 
