@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, tones } from '../constants/theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -12,6 +13,12 @@ const ICON_BY_TONE = {
 
 export function Banner({ message, tone = 'primary', icon, action }) {
   const { foreground: color, background } = tones[tone];
+  // iOS has no live regions.
+  useEffect(() => {
+    if (tone === 'error' && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

@@ -29,7 +29,12 @@ export function DetailRow({ label, value, isTotal = false, valueColor, trailing 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { typography } from '../constants/theme.js';
 import { AppText } from './AppText.js';
 
@@ -9,7 +9,9 @@ const CHARACTER_WIDTH_EM = 0.62;
 /** A large figure that shrinks to stay on one line. */
 export function FittedText({ variant = 'amount', align = 'center', children, ...textProps }) {
   const [width, setWidth] = useState(0);
-  const fittingSize = (width || Infinity) / (String(children).length * CHARACTER_WIDTH_EM);
+  const { fontScale } = useWindowDimensions();
+  const fittingSize =
+    (width || Infinity) / (String(children).length * CHARACTER_WIDTH_EM * fontScale);
   const fontSize = Math.min(typography[variant].fontSize, Math.floor(fittingSize));
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

@@ -24,7 +24,7 @@ export function ListRow({
     <>
       {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
           {title}
         </AppText>
         {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}

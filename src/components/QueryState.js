@@ -14,7 +14,6 @@ export function QueryState({
   query,
   skeleton = <SkeletonList />,
   empty,
-  isEmpty,
   hasStaleBanner = true,
   children,
 }) {
@@ -27,7 +26,7 @@ export function QueryState({
     if (data === null && !empty) {
       return <EmptyState icon="magnify-close" tone="neutral" title={getErrorText('notFound')} />;
     }
-    const hasNoData = isEmpty ?? (data === null || data.length === 0);
+    const hasNoData = data === null || data.length === 0;
     return (
       <>
         {hasStaleBanner && <StaleDataBanner query={query} />}

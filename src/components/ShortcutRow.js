@@ -1,12 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
 import { IconBadge } from './IconBadge.js';
 import { Touchable } from './Touchable.js';
 
+// Below this window width, in points at normal text size, five labels would touch.
+const MIN_SINGLE_ROW_WIDTH = 350;
+const WRAPPED_COLUMN_COUNT = 3;
+
 /** A card of round buttons. Each of `shortcuts` is `{ icon, label, onPress, isDisabled }`. */
 export function ShortcutRow({ shortcuts }) {
+  const { width, fontScale } = useWindowDimensions();
+  const maxColumnCount = width / fontScale < MIN_SINGLE_ROW_WIDTH ? WRAPPED_COLUMN_COUNT : Infinity;
+  const columnWidth = `${Math.floor(100 / Math.min(shortcuts.length, maxColumnCount))}%`;
   return (
     <Card style={styles.card}>
       {shortcuts.map(({ icon, label, onPress, isDisabled }) => (
@@ -14,10 +21,13 @@ export function ShortcutRow({ shortcuts }) {
           key={label}
           isDisabled={isDisabled}
           onPress={() => onPress()}
-          style={styles.shortcut}
+          style={[styles.shortcut, { width: columnWidth }]}
         >
           <IconBadge icon={icon} tone="accent" size={46} />
-          <AppText variant={shortcuts.length > 3 ? 'tiny' : 'label'} align="center">
+          <AppText
+            variant={shortcuts.length > WRAPPED_COLUMN_COUNT ? 'tiny' : 'label'}
+            align="center"
+          >
             {label}
           </AppText>
         </Touchable>
@@ -29,9 +39,11 @@ export function ShortcutRow({ shortcuts }) {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
-    gap: 0,
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 0,
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
   },
-  shortcut: { flex: 1, alignItems: 'center', gap: 6 },
+  shortcut: { alignItems: 'center', gap: 6 },
 });

@@ -21,7 +21,6 @@ export const colors = {
   divider: '#EEEEEE',
   dark: '#14161C',
   onDark: '#FFFFFF',
-  onDarkMuted: 'rgba(255, 255, 255, 0.86)',
   onDarkTint: 'rgba(255, 255, 255, 0.16)',
   onDarkFaint: 'rgba(255, 255, 255, 0.07)',
   scrim: 'rgba(12, 18, 40, 0.5)',

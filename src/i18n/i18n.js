@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';

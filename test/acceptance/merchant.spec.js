@@ -8,14 +8,10 @@ import {
   openTill,
   pressButton,
   submitOrder,
-} from '../support/browser/merchantPages.js';
+} from '../support/browser/merchantSteps.js';
+import { scanCode } from '../support/browser/paymentSteps.js';
 import { COFFEE_LINES, createShop } from '../support/merchantFixtures.js';
 import { expect, test } from './fixtures.js';
-
-async function scanCode(page, payload) {
-  await page.getByRole('tab', { name: 'Scan' }).click();
-  await page.scan(payload);
-}
 
 async function downloadFile(page, buttonName) {
   const [download] = await Promise.all([

@@ -3,7 +3,7 @@ import {
   getVisibleText,
   openOrder,
   pressButton,
-} from '../support/browser/merchantPages.js';
+} from '../support/browser/merchantSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { createCardHolder } from '../support/tillFixtures.js';

@@ -196,3 +196,12 @@ describe('payment points', () => {
     await assertRefused(payer.call('createPaymentPoint', fields), 'permissionDenied');
   });
 });
+
+test("deleting a merchant's account removes their points and orders", async () => {
+  const { merchant, payer, pointId, createOrder, payOrder } = await createShop(backend);
+  const order = await createOrder();
+  await merchant.sendRequest('requestDeletion', {});
+  await assertRefused(payOrder(order), 'payeeNotFound');
+  await assertRefused(payer.call('resolvePayee', { target: merchant.target }), 'payeeNotFound');
+  assert.equal(await backend.store.get(`paymentPoints/${pointId}/private/till`), null);
+});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { getDayStart } from '@tich/domain/time';
+import { getDayKey, getDayStart } from '@tich/domain/time';
 import { assertLedgerBalanced, assertRefused } from '../support/assertions.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { startTestBackend } from '../support/startTestBackend.js';
@@ -62,4 +62,21 @@ test('a summary covers 1 to 92 days', async () => {
   for (const toDay of ['2027-01-01', '2026-09-30', '2026-11-31']) {
     await assertRefused(getSummary(toDay), 'invalidInput');
   }
+});
+
+test("the bank's reversal of a payment lowers the net", async () => {
+  const { merchant, pointId, makeSale } = await createShop(backend);
+  await makeSale();
+  const { creditId } = await backend.bank.sendIncomingTransfer({
+    accountNumber: pointId,
+    amount: 100_000,
+  });
+  await backend.bank.reverseTransfer({ reference: creditId });
+  const today = getDayKey(backend.clock.now());
+  const { reversals, net } = await merchant.call('getPaymentPointSummary', {
+    pointId,
+    fromDay: today,
+    toDay: today,
+  });
+  assert.deepEqual([reversals, net], [99_980, await backend.getBalance(merchant.walletId)]);
 });

@@ -37,7 +37,9 @@ function SheetWithQuestion({ onAnswer }) {
 test('a dialog stacks over a sheet, and the back action closes one at a time', async () => {
   const onAnswer = jest.fn();
   render(<SheetWithQuestion onAnswer={onAnswer} />, { wrapper: UiProvider });
-  fireEvent.press(await screen.findByRole('button', { name: 'Block' }));
+  // UiProvider renders its children once the fonts have loaded.
+  await act(async () => {});
+  fireEvent.press(screen.getByRole('button', { name: 'Block' }));
   expect(screen.getByRole('heading')).toHaveTextContent('Block it?');
 
   await performBackAction();

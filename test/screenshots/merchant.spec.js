@@ -1,22 +1,17 @@
 import { DAY_MS } from '@tich/domain/time';
-import { expect, test } from '../acceptance/fixtures.js';
+import { test } from '../acceptance/fixtures.js';
 import {
   fillField,
   fillOrderLine,
-  getVisibleText,
   openOrder,
   openTill,
   pressButton,
-} from '../support/browser/merchantPages.js';
+} from '../support/browser/merchantSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { createCardHolder } from '../support/tillFixtures.js';
 import { captureScreen } from './captureScreen.js';
-
-async function captureWithText(page, name, expectedText, options) {
-  await expect(getVisibleText(page, expectedText).first()).toBeVisible();
-  await captureScreen(page, name, options);
-}
+import { captureWithText } from './captureWithText.js';
 
 async function createBusyShop(backend) {
   const shop = await createShop(backend);

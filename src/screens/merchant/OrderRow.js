@@ -5,7 +5,13 @@ import { AppText } from '../../components/AppText.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useOrderCountdown } from '../../hooks/useOrders.js';
-import { BADGE_BY_ORDER_STATUS } from './orderBadges.js';
+
+const BADGE_BY_ORDER_STATUS = {
+  open: { icon: 'timer-outline', tone: 'warning', color: 'warning' },
+  paid: { icon: 'check-bold', tone: 'success', color: 'success' },
+  expired: { icon: 'timer-off-outline', tone: 'neutral', color: 'textMuted' },
+  cancelled: { icon: 'close', tone: 'error', color: 'error' },
+};
 
 export function OrderRow({ order }) {
   const { t } = useTranslation('merchant');

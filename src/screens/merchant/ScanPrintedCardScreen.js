@@ -1,9 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { parseQrPayload } from '@tich/domain/qr/parseQrPayload';
-import { CodeScanner } from '../../components/CodeScanner.js';
-import { Screen } from '../../components/Screen.js';
-import { radii } from '../../constants/theme.js';
+import { ScannerScreen } from '../../components/ScannerScreen.js';
 import { useToast } from '../../hooks/useToast.js';
 
 export function ScanPrintedCardScreen({ route, navigation }) {
@@ -17,12 +14,11 @@ export function ScanPrintedCardScreen({ route, navigation }) {
     }
   };
   return (
-    <Screen title={t('card.scan')} leading="close" backdrop="dark" isScrollable={false}>
-      <CodeScanner hint={t('card.scanHint')} onScan={handleScan} style={styles.scanner} />
-    </Screen>
+    <ScannerScreen
+      title={t('card.scan')}
+      hint={t('card.scanHint')}
+      onScan={handleScan}
+      onClose={navigation.goBack}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  scanner: { borderRadius: radii.shell },
-});

@@ -1,5 +1,7 @@
+import { getButton } from './paymentSteps.js';
+
 export function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
+  return getButton(scope, name).click();
 }
 
 export function fillField(scope, name, text) {
