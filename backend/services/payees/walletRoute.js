@@ -12,11 +12,14 @@ export const walletRoute = {
       throw new AppError('payeeClosed', 'target names a closed wallet');
     const { ownerId, walletKind } = account;
     const owner = await reader.get(`users/${ownerId}`);
+    const isOwn = ownerId === user?.id;
+    // Its holder knows a card wallet by the card's digits.
+    const ownCardWallet = isOwn && walletKind === 'card' ? await reader.get(`wallets/${id}`) : null;
     return {
       kind: 'wallet',
       name: owner.fullName,
-      detail: `Tích ${maskAccountNumber(id)}`,
-      feeKind: ownerId === user?.id ? 'none' : 'transfer',
+      detail: `Tích ${maskAccountNumber(ownCardWallet?.cardLast4 ?? id)}`,
+      feeKind: isOwn ? 'none' : 'transfer',
       fixedAmount: code?.minorAmount,
       note: code?.note,
       repeatTarget: { type: 'wallet', walletId: id },
