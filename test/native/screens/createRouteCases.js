@@ -1,15 +1,14 @@
-import { createCardClient } from '../../../dev/client/createCardClient.js';
-
 const assignToRoutes = (routeNames, params) =>
   Object.fromEntries(routeNames.map((name) => [name, params]));
 
-async function createPayerParams(backend, { accounts, points, identificationPoints }) {
-  const { payer, issuer } = accounts;
+async function createPayerParams(backend, { accounts, points, identificationPoints, cards }) {
+  const { payer } = accounts;
   const { clinicDesk, classroom } = identificationPoints;
   const target = { type: 'code', payload: points.cafe.staticQr };
   const answer = await payer.pay({ walletId: payer.walletId, target, amount: 50_000 });
-  const { card, walletId } = await createCardClient(backend, { issuer }).linkCard(payer);
-  const { last4, printedQr } = await backend.store.get(`cards/${card.uid}`);
+  const { walletId } = await backend.store.get(`cards/${cards.linked.uid}`);
+  // CardCode leaves at once for the payer's own card.
+  const { last4, printedQr } = await backend.store.get(`cards/${cards.friend.uid}`);
   return {
     ...assignToRoutes(['CardLimits', 'MoveMoney'], { walletId }),
     CardCode: { payload: printedQr },
@@ -17,7 +16,7 @@ async function createPayerParams(backend, { accounts, points, identificationPoin
     CheckInResult: { answer: await classroom.checkIn(payer), pointName: classroom.name },
     ConfirmCheckIn: { payload: await clinicDesk.getPosterCode() },
     ConfirmPayment: { target },
-    EnrollBiometric: { modality: 'face' },
+    EnrollBiometric: { modality: 'face', cards: [] },
     FundingResult: answer.result,
     NearbyPoint: { kind: 'identification', pointId: clinicDesk.id, origin: points.cafe },
     PaymentResult: { answer },

@@ -43,6 +43,9 @@ globalThis.fetch = (...args) => {
 // Responses arrive on their own schedule, outside any act() scope.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
+// Loading the app blocks the event loop. This lets fetch drop the connections that closed meanwhile.
+beforeAll(() => new Promise((resolve) => setTimeout(resolve, QUIET_PERIOD_MS)));
+
 connectToEmulators(getFirebase(), fixture.settings);
 const [[Root]] = registerRootComponent.mock.calls;
 
