@@ -6,7 +6,7 @@ async function createPayerParams(backend, { accounts, points, identificationPoin
   const { clinicDesk, classroom } = identificationPoints;
   const target = { type: 'code', payload: points.cafe.staticQr };
   const answer = await payer.pay({ walletId: payer.walletId, target, amount: 50_000 });
-  const { walletId } = await backend.store.get(`cards/${cards.linked.uid}`);
+  const { linkedAccount: walletId } = await backend.store.get(`cards/${cards.linked.uid}`);
   // CardCode leaves at once for the payer's own card.
   const { last4, printedQr } = await backend.store.get(`cards/${cards.friend.uid}`);
   return {
