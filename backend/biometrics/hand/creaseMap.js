@@ -4,7 +4,7 @@ import { blurImage } from '../image/blurImage.js';
 // template keeps its centre, and a probe's margin lets a comparison shift it.
 
 export const TEMPLATE_SIZE = 44;
-export const MARGIN = 6;
+export const MARGIN = 8;
 export const MAP_SIZE = TEMPLATE_SIZE + 2 * MARGIN;
 
 const OVERSAMPLING = 2;
@@ -13,7 +13,7 @@ export const CROP_SIZE = MAP_SIZE * OVERSAMPLING;
 // In pixels of the crop.
 const FINE_SIGMA = 1;
 const COARSE_SIGMA = 2.6;
-const CONTRAST_SIGMA = 6;
+const CONTRAST_SIGMA = 4;
 // Keeps the division finite where the skin is overexposed and flat.
 const MIN_VARIANCE = 0.05;
 const LEVELS_PER_DEVIATION = 4;

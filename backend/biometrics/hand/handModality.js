@@ -14,6 +14,8 @@ import {
 import { locatePalm } from './locatePalm.js';
 
 const MIN_SHARPNESS = 0.1;
+// The wrist's landmark is the least certain, and sets the scale. A template takes the first.
+const PROBE_SCALES = [1, 0.9, 1.11];
 
 function checkPalmQuality(image, square) {
   checkFraming(image, [square.center]);
@@ -23,8 +25,8 @@ function checkPalmQuality(image, square) {
 }
 
 /** Crops the palm and its margin with the thumb on the left, whether or not the camera mirrors. */
-function cropPalm(image, { square, isMirrored }) {
-  const side = (square.side * MAP_SIZE) / TEMPLATE_SIZE;
+function cropPalm(image, { square, isMirrored }, scale) {
+  const side = (scale * square.side * MAP_SIZE) / TEMPLATE_SIZE;
   const [a, b, c, d, e, f] = createSquareTransform({ ...square, side }, CROP_SIZE);
   const transform = isMirrored
     ? [-a, -b, c, d, e + a * CROP_SIZE, f + b * CROP_SIZE]
@@ -42,10 +44,14 @@ export const handModality = {
     const palm = locatePalm(image);
     const grayscaleImage = convertToGrayscale(image);
     checkPalmQuality(grayscaleImage, palm.square);
-    const creaseMap = computeCreaseMap(cropPalm(grayscaleImage, palm));
-    return { template: packTemplate(creaseMap), creaseMap };
+    const creaseMaps = PROBE_SCALES.map((scale) =>
+      computeCreaseMap(cropPalm(grayscaleImage, palm, scale)),
+    );
+    return { template: packTemplate(creaseMaps[0]), creaseMaps };
   },
 
-  compareFeatures: (template, { creaseMap }) =>
-    compareCreaseMaps(unpackTemplate(template), creaseMap),
+  compareFeatures(template, { creaseMaps }) {
+    const reference = unpackTemplate(template);
+    return Math.max(...creaseMaps.map((creaseMap) => compareCreaseMaps(reference, creaseMap)));
+  },
 };

@@ -1,3 +1,4 @@
+import { getAuthLockPath } from '../attemptGuard.js';
 import { getTemplatePath } from './templateDirectory.js';
 import { listSecrets } from './templateSecrets.js';
 
@@ -12,6 +13,8 @@ export async function destroyTemplates(transaction, { subjectId, modality }) {
   }
 }
 
+/** Leaves the card's next holder neither the templates nor the failed matches of the last. */
 export function removeCardTemplates(transaction, cardId) {
+  transaction.delete(getAuthLockPath(cardId, 'biometric'));
   return destroyTemplates(transaction, { subjectId: cardId });
 }
