@@ -1,6 +1,5 @@
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { endpoints } from './controllers/endpoints.js';
 import { handleCall } from './middleware/callProtocol.js';
 
 const REGION = 'asia-southeast1';
@@ -17,7 +16,7 @@ const FACTORY_BY_KIND = {
 };
 
 /** Returns one Cloud Function per endpoint, by name. */
-export function createFunctions(context, sharedOptions = {}) {
+export function createFunctions(context, endpoints, sharedOptions = {}) {
   return Object.fromEntries(
     Object.entries(endpoints).map(([name, endpoint]) => {
       const options = { region: REGION, ...sharedOptions, ...endpoint.options };

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import cors from 'cors';
 import express from 'express';
 import { onCall } from 'firebase-functions/https';
+import { endpoints } from '../../backend/controllers/endpoints.js';
 import { createFunctions } from '../../backend/createFunctions.js';
 import { createId } from '../../backend/utils/ids.js';
 import { createStackContext } from './createStackContext.js';
@@ -26,7 +27,10 @@ function createBaselineFunction({ store }) {
 /** Serves each production function at `/<name>`. */
 export function createRouter(stack) {
   const context = createStackContext(stack);
-  const functions = { ...createFunctions(context), baseline: createBaselineFunction(context) };
+  const functions = {
+    ...createFunctions(context, endpoints),
+    baseline: createBaselineFunction(context),
+  };
   const router = express();
 
   router.use(cors({ origin: true, maxAge: PREFLIGHT_MAX_AGE_SECONDS }));

@@ -1,3 +1,4 @@
+import { endpoints } from '../../backend/controllers/endpoints.js';
 import { createFunctions } from '../../backend/createFunctions.js';
 import { createDigits } from '../../backend/utils/ids.js';
 import { createAccountClient, createDeviceKey } from './createAccountClient.js';
@@ -16,7 +17,7 @@ export function decodeCustomToken(token) {
  * `details.code` is the error code.
  */
 export function createBackendClient(context) {
-  const functions = createFunctions(context);
+  const functions = createFunctions(context, endpoints);
 
   const call = (name, data = {}, auth = undefined, rawRequest = undefined) =>
     functions[name].run({ data: JSON.parse(JSON.stringify(data)), auth, rawRequest });
