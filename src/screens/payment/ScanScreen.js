@@ -1,10 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { parseQrPayload } from '@tich/domain/qr/parseQrPayload';
-import { CodeScanner } from '../../components/CodeScanner.js';
-import { ScreenHeader } from '../../components/ScreenHeader.js';
+import { ScannerScreen } from '../../components/ScannerScreen.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { usePayeePrefetch } from '../../hooks/usePayee.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -19,8 +15,6 @@ export function ScanScreen({ navigation, route }) {
   const { feedback } = useAdapters();
   const { showError } = useToast();
   const prefetchPayee = usePayeePrefetch();
-  const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
 
   function openCode(payload) {
     const { type } = parseQrPayload(payload);
@@ -39,37 +33,20 @@ export function ScanScreen({ navigation, route }) {
     }
   }
 
-  const closeAction = {
-    icon: 'close',
-    label: t('actions.close'),
-    onPress: () => (card ? navigation.goBack() : navigation.navigate('Home')),
+  const touchCardAction = {
+    icon: 'contactless-payment',
+    label: t('home.actions.TouchCard'),
+    onPress: () => navigation.navigate('TouchCard'),
   };
   return (
-    <>
-      {isFocused && <StatusBar style="light" />}
-      <CodeScanner
-        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-        header={
-          <>
-            <ScreenHeader
-              title={t('tabs.Scan')}
-              color="onDark"
-              leadingAction={closeAction}
-              actions={[]}
-            />
-            {card && <SelectedCardBanner card={card} />}
-          </>
-        }
-        hint={t('scan.hint')}
-        actions={[
-          {
-            icon: 'contactless-payment',
-            label: t('home.actions.TouchCard'),
-            onPress: () => navigation.navigate('TouchCard'),
-          },
-        ]}
-        onScan={openCode}
-      />
-    </>
+    <ScannerScreen
+      title={t('tabs.Scan')}
+      hint={t('scan.hint')}
+      actions={card ? [] : [touchCardAction]}
+      onScan={openCode}
+      onClose={() => (card ? navigation.goBack() : navigation.navigate('Home'))}
+    >
+      {card && <SelectedCardBanner card={card} />}
+    </ScannerScreen>
   );
 }
