@@ -47,6 +47,20 @@ test('ignores a striped background with more contrast than the ridges', async ()
   assert.equal(isMatch(await extractSample(sample)), true);
 });
 
+test('finds no minutiae along a hard edge that cuts the ridges', async () => {
+  const sample = drawProbe();
+  const countMinutiae = async () => {
+    const { template } = await extractSample(sample, (image) => image.grayscale());
+    return decodeTemplate(template).minutiae.length;
+  };
+  const uncutCount = await countMinutiae();
+  const rowLength = 4 * sample.width;
+  for (let rowStart = 0; rowStart < sample.data.length; rowStart += rowLength) {
+    sample.data.fill(255, rowStart + 0.6 * rowLength, rowStart + 0.65 * rowLength);
+  }
+  assert.ok((await countMinutiae()) < uncutCount);
+});
+
 test('rejects other fingers and the mirror image', async () => {
   for (const personSeed of [1, 2, 3, 4, 5, 6, 7]) {
     assert.equal(isMatch(await extractSample(drawProbe(personSeed))), false);

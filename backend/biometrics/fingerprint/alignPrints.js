@@ -1,20 +1,20 @@
 import { measureProximity, measureSquaredDistance } from './geometry.js';
 
 const ITERATION_COUNT = 6;
-const MAX_GROWTH_DISTANCE = 110;
+const MAX_GROWTH_DISTANCE = 150;
 
 // The distance allowed within a pair grows with its `supportDistance`, that to the nearest pair.
-const BASE_TOLERANCE = 9;
+const BASE_TOLERANCE = 12.5;
 const STRETCH_TOLERANCE = 0.09;
 const OWN_SUPPORT_DISTANCE = 40;
-const ANGLE_TOLERANCE = 0.5;
+const ANGLE_TOLERANCE = 0.6;
 
 // A pair's directions weigh in the fit like two more points this far from the centroid. They also
 // hold the scale near 1 while the pairs are few.
 const DIRECTION_LENGTH = 20;
 
 const ELASTIC_RADIUS = 50;
-const STIFFNESS = 0.4;
+const STIFFNESS = 0.2;
 
 function computeMeanPosition(minutiae) {
   const computeMean = (axis) =>

@@ -4,7 +4,14 @@ import { findSeedPairs } from './findSeedPairs.js';
 // A logistic regression of genuine against impostor pairs, on the tuning identities of FVC2002,
 // FVC2004 and MINEX III. Weighing agreement against conflict makes the score independent of the
 // print's size, so one threshold serves every sensor.
-const WEIGHTS = { agreement: 13.5, conflict: -9.1, pairCount: 6.2, seedSimilarity: 2.2, bias: -15 };
+const WEIGHTS = {
+  agreement: 11.8,
+  conflict: -8.5,
+  pairCount: 2,
+  seedSimilarity: 3.2,
+  orientationVariance: 6.4,
+  bias: -12.7,
+};
 const MIN_SCORE = -50;
 
 // Minutiae coincide by chance where they are dense, so each counts in proportion to its spacing.
@@ -23,6 +30,14 @@ function measureAgreement(pairs) {
       sum + similarity * Math.sqrt(weighMinutia(reference) * weighMinutia(probe)),
     0,
   );
+}
+
+/** Returns 0 if all pairs lie on parallel ridges, where any two fingers look alike, and up to 1. */
+function measureOrientationVariance(pairs) {
+  const [cosineSum, sineSum] = [Math.cos, Math.sin].map((wave) =>
+    pairs.reduce((sum, { probe }) => sum + wave(2 * probe.angle), 0),
+  );
+  return 1 - Math.hypot(cosineSum, sineSum) / pairs.length;
 }
 
 /** Sums the unpaired minutiae of `print` that lie inside `otherPrint`, weighted by quality. */
@@ -49,6 +64,7 @@ function scoreSeedPair(referencePrint, probePrint, seedPair) {
     WEIGHTS.conflict * Math.log(conflict + 2) +
     WEIGHTS.pairCount * Math.log(pairs.length) +
     WEIGHTS.seedSimilarity * seedPair.similarity +
+    WEIGHTS.orientationVariance * measureOrientationVariance(pairs) +
     WEIGHTS.bias
   );
 }

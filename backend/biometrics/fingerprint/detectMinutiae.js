@@ -12,7 +12,7 @@ import {
 } from './geometry.js';
 import { computeRidgePhase } from './ridgePhase.js';
 
-const MIN_COVERAGE = 0.7;
+const MIN_COVERAGE = 0.55;
 const MIN_QUALITY = 0.35;
 const FULL_QUALITY = 0.75;
 const QUALITY_RADIUS = 5;

@@ -35,6 +35,11 @@ export function blurImage(image, radius) {
   return blurred;
 }
 
+export function subtractLocalMean(image, radius) {
+  const localMean = blurImage(image, radius).data;
+  return { ...image, data: image.data.map((value, index) => value - localMean[index]) };
+}
+
 /** Returns the value that `fraction` of `values` are below. */
 export function computeQuantile(values, fraction) {
   return Float32Array.from(values).sort()[Math.floor(fraction * values.length)];

@@ -1,6 +1,6 @@
 import { measureOrientationDifference, measureProximity, wrapAngle } from './geometry.js';
 
-const SEED_COUNT = 6;
+const SEED_COUNT = 12;
 const MAX_ROTATION = Math.PI / 3;
 const ORIENTATION_TOLERANCE = 0.45;
 const MIN_ORIENTATION_SIMILARITY = 0.45;

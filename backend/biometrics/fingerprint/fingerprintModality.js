@@ -6,7 +6,7 @@ export const fingerprintModality = {
   format: 'phase-minutiae',
   modelVersion: '1',
   maxImageSide: 960,
-  // The highest of 7,840 impostor scores among the tuning identities was 1.0.
+  // The highest of 7,840 impostor scores among the tuning identities was about 1.5.
   threshold: 2,
   extractFeatures: (image) => ({ template: extractTemplate(image) }),
   compareFeatures: (template, features) =>

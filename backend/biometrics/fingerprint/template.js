@@ -12,7 +12,7 @@ const MAX_MINUTIA_COUNT = 90;
 const ORIENTATION_LEVEL_COUNT = 15;
 const ANGLE_LEVEL_COUNT = 64;
 const QUALITY_LEVEL_COUNT = 4;
-const MIN_CELL_COVERAGE = 0.65;
+const MIN_CELL_COVERAGE = 0.6;
 
 function quantizeAngle(angle, period, levelCount) {
   return Math.round((angle / period + 1) * levelCount) % levelCount;
