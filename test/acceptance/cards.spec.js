@@ -256,3 +256,26 @@ test('each bad touch gets a plain message and a retry, and the card still works'
   await touchCard(page, card);
   await expect(findText(page, 'Selected to pay or check in')).toBeVisible();
 });
+
+test("the dev panel's card keeps its content across a reload", async ({ backend, openApp }) => {
+  const page = await openApp(await createIssuer(backend), {
+    path: '/',
+    viewport: { width: 1280, height: 1000 },
+  });
+  const phone = page.frameLocator('iframe');
+  await openTab(page, 'Cards');
+  await getButton(page, 'Add: Another blank card').click();
+  await getRow(phone, 'Issue cards').click();
+  await getButton(phone, 'Start issuing').click();
+  await getButton(page, 'Touch: Added card 1').click();
+  await findText(phone, 'is ready').waitFor();
+
+  await page.reload();
+  await openTab(page, 'Cards');
+  await getButton(phone, 'Touch card').click();
+  await getButton(page, 'Touch: Added card 1').click();
+  await getButton(phone, 'Link this card').click();
+  await getButton(page, 'Touch: Added card 1').click();
+  await expect(getRow(phone, 'Block card')).toBeVisible();
+  await expect(findText(page, /active · Đỗ Quang Huy/)).toBeVisible();
+});

@@ -4,7 +4,6 @@ import { openProfileLink } from '../support/browser/accountSteps.js';
 import {
   createCardHolder,
   createIssuer,
-  findText,
   getRow,
   openPoint,
   openReader,
@@ -13,11 +12,7 @@ import { getAmountField, getButton } from '../support/browser/paymentSteps.js';
 import { touchCard, touchForeignTag } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
 import { captureScreen } from './captureScreen.js';
-
-async function captureWhenShown(page, text, name, options) {
-  await findText(page, text).first().waitFor();
-  await captureScreen(page, name, options);
-}
+import { captureWithText } from './captureWithText.js';
 
 test('Touch card', async ({ backend, openApp }) => {
   const { createPoint, issueCard } = createCardFactories(backend);
@@ -29,60 +24,60 @@ test('Touch card', async ({ backend, openApp }) => {
   ]);
   const page = await openApp(holder, { standIns: { nfcAvailability: 'disabled' } });
   await getButton(page, 'Touch card').click();
-  await captureWhenShown(page, 'NFC is off', 'touch-nfc-off');
+  await captureWithText(page, 'touch-nfc-off', 'NFC is off');
   await getButton(page, 'Open settings').click();
-  await captureWhenShown(page, 's left', 'touch-waiting');
+  await captureWithText(page, 'touch-waiting', 's left');
   await touchForeignTag(page, 'bankCard');
-  await captureWhenShown(page, 'not a Tích card', 'touch-foreign');
+  await captureWithText(page, 'touch-foreign', 'not a Tích card');
   await getButton(page, 'Try again').click();
   await touchCard(page, newCard);
-  await captureWhenShown(page, 'Link this card', 'touch-new-card');
+  await captureWithText(page, 'touch-new-card', 'Link this card');
   await getButton(page, 'Try again').click();
   await touchCard(page, card);
-  await captureWhenShown(page, 'Selected to pay', 'touch-selected');
+  await captureWithText(page, 'touch-selected', 'Selected to pay');
   await page.scan(merchant.point.staticQr);
-  await captureWhenShown(page, merchant.point.name, 'confirm-payment');
+  await captureWithText(page, 'confirm-payment', merchant.point.name);
   await getButton(page, 'Back').click();
   await page.scan(await point.getLiveCode());
-  await captureWhenShown(page, 'says who you are', 'confirm-check-in');
+  await captureWithText(page, 'confirm-check-in', 'says who you are');
 });
 
 test('Card & biometrics', async ({ backend, openApp }) => {
   const card = await createCardFactories(backend).issueCard();
   const page = await openApp(await backend.createUser({ balance: 1_250_000 }));
   await openProfileLink(page, 'Card & biometrics');
-  await captureWhenShown(page, 'Link a card', 'card-none');
+  await captureWithText(page, 'card-none', 'Link a card');
   await getButton(page, 'Link a card').click();
-  await captureWhenShown(page, 's left', 'card-link');
+  await captureWithText(page, 'card-link', 's left');
   await touchCard(page, card);
   await getRow(page, 'Spending limits').click();
-  await captureWhenShown(page, 'Spent by card today', 'card-limits');
+  await captureWithText(page, 'card-limits', 'Spent by card today');
   await getButton(page, 'Back').click();
   await getRow(page, 'Move money').click();
   await getAmountField(page).fill('200000');
   await captureScreen(page, 'card-move-money');
   await getButton(page, 'Move money').click();
-  await captureWhenShown(page, 'Share receipt', 'card-moved');
+  await captureWithText(page, 'card-moved', 'Share receipt');
   await getButton(page, 'Done').click();
-  await captureWhenShown(page, 'Manage card', 'card-linked', { height: 1200 });
+  await captureWithText(page, 'card-linked', 'Manage card', { height: 1200 });
   await getRow(page, 'Block card').click();
-  await captureWhenShown(page, 'Unblock card', 'card-blocked');
+  await captureWithText(page, 'card-blocked', 'Unblock card');
   await getRow(page, 'Unlink card').click();
-  await captureWhenShown(page, 'Its money moves', 'card-unlink');
+  await captureWithText(page, 'card-unlink', 'Its money moves');
 });
 
 test('Issue cards', async ({ backend, openApp }) => {
   const page = await openApp(await createIssuer(backend));
   await getRow(page, 'Issue cards').click();
-  await captureWhenShown(page, 'No cards issued yet', 'issue-empty');
+  await captureWithText(page, 'issue-empty', 'No cards issued yet');
   await getButton(page, 'Start issuing').click();
   await touchCard(page, new CardEmulator(), { fault: 'pullAway', faultyApduIndex: 20 });
-  await captureWhenShown(page, 'Interrupted', 'issue-interrupted');
+  await captureWithText(page, 'issue-interrupted', 'Interrupted');
   await touchCard(page, new CardEmulator());
-  await captureWhenShown(page, 'Preparing the card', 'issue-writing');
-  await captureWhenShown(page, 'is ready', 'issue-done');
+  await captureWithText(page, 'issue-writing', 'Preparing the card');
+  await captureWithText(page, 'issue-done', 'is ready');
   await getButton(page, 'Card face').click();
-  await captureWhenShown(page, 'Print this face', 'issue-face');
+  await captureWithText(page, 'issue-face', 'Print this face');
 });
 
 test('Assign cards', async ({ backend, openApp }) => {
@@ -95,12 +90,12 @@ test('Assign cards', async ({ backend, openApp }) => {
   await getButton(page, 'Members').click();
   await getButton(page, 'Assign cards').click();
   await touchCard(page, card);
-  await captureWhenShown(page, 'is assigned to', 'assign-next');
+  await captureWithText(page, 'assign-next', 'is assigned to');
   await getButton(page, 'Skip').click();
-  await captureWhenShown(page, 'End of the list', 'assign-end');
+  await captureWithText(page, 'assign-end', 'End of the list');
   await getButton(page, 'Done').click();
   await getRow(page, 'Nguyễn Bảo An').click();
-  await captureWhenShown(page, 'Take the card back', 'assign-member', { height: 1200 });
+  await captureWithText(page, 'assign-member', 'Take the card back', { height: 1200 });
 });
 
 test('Reader mode', async ({ backend, openApp }) => {
@@ -112,11 +107,11 @@ test('Reader mode', async ({ backend, openApp }) => {
   });
   const { card } = await createPupil(point);
   const page = await openReader(openApp, point);
-  await captureWhenShown(page, '0 inside', 'reader-waiting');
+  await captureWithText(page, 'reader-waiting', '0 inside');
   await touchCard(page, card);
-  await captureWhenShown(page, 'Going in', 'reader-admitted');
+  await captureWithText(page, 'reader-admitted', 'Going in');
   await touchForeignTag(page, 'sticker');
-  await captureWhenShown(page, 'not a Tích card', 'reader-foreign');
+  await captureWithText(page, 'reader-foreign', 'not a Tích card');
   await touchCard(page, card.createClone());
-  await captureWhenShown(page, 'not genuine', 'reader-refused');
+  await captureWithText(page, 'reader-refused', 'not genuine');
 });

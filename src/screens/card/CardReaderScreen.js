@@ -4,6 +4,7 @@ import { Button } from '../../components/Button.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { QueryScreen } from '../../components/QueryScreen.js';
+import { ScannerScreen } from '../../components/ScannerScreen.js';
 import { Screen } from '../../components/Screen.js';
 import { useCardReader } from '../../hooks/useCardReader.js';
 import { useIdentificationPoint } from '../../hooks/useIdentificationPoints.js';
@@ -13,7 +14,6 @@ import { useBiometricProof } from '../biometric/useBiometricProof.js';
 import { CheckInResultView } from '../identification/CheckInResultView.js';
 import { CardFailure } from './CardFailure.js';
 import { ReaderChoices } from './ReaderChoices.js';
-import { ReaderCodeScanner } from './ReaderCodeScanner.js';
 import { ReaderStatus } from './ReaderStatus.js';
 import { TouchPrompt } from './TouchPrompt.js';
 import { useReaderLock } from './useReaderLock.js';
@@ -68,7 +68,8 @@ function CardReader({ point, isLeaving, onLeave }) {
 
   if (isScanning)
     return (
-      <ReaderCodeScanner
+      <ScannerScreen
+        hint={t('reader.scanHint')}
         title={point.name}
         onScan={handleScan}
         onClose={() => setIsScanning(false)}
