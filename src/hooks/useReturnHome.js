@@ -1,5 +1,6 @@
 import { TabActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { runAfterPaint } from '../utils/runAfterPaint.js';
 
 /**
  * For the result of a scan. Returns a function that goes to Home, and makes the system's Back land
@@ -9,7 +10,10 @@ export function useReturnHome() {
   const navigation = useNavigation();
   useEffect(() => {
     const target = navigation.getState().routes[0].state?.key;
-    if (target) navigation.dispatch({ ...TabActions.jumpTo('Home'), target });
+    runAfterPaint(() => {
+      if (target && navigation.isFocused())
+        navigation.dispatch({ ...TabActions.jumpTo('Home'), target });
+    });
   }, [navigation]);
   return () => navigation.popTo('Tabs', { screen: 'Home' });
 }

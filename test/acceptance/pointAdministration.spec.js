@@ -15,6 +15,7 @@ import {
   getRow,
   getTextbox,
   openPoint,
+  readDisplayedCode,
 } from '../support/browser/identificationSteps.js';
 import {
   getButton,
@@ -117,10 +118,9 @@ test('the live code rotates, and the poster can be allowed and replaced', async 
   const oldPosterCode = await point.getPosterCode();
   const page = await openApp(point.admin);
   await openPoint(page, point.name, 'QR code');
-  const liveCode = page.getByRole('img', { name: 'QR code of Lớp 10A1' });
-  const firstDrawing = await liveCode.innerHTML();
+  const firstCode = await readDisplayedCode(page);
   await page.setStandIn('clockOffsetMs', LIVE_CODE_INTERVAL_MS);
-  await expect.poll(() => liveCode.innerHTML()).not.toBe(firstDrawing);
+  await expect.poll(() => readDisplayedCode(page)).not.toBe(firstCode);
 
   await getRow(page, 'Not accepted here').click();
   await page.getByRole('switch', { name: 'Accept a printed poster' }).click();
@@ -130,6 +130,7 @@ test('the live code rotates, and the poster can be allowed and replaced', async 
   await confirmDialog(page, 'Replace');
   await expect(page.getByText('Code replaced.')).toBeVisible();
   expect(await point.getPosterCode()).not.toBe(oldPosterCode);
+  await expect.poll(() => readDisplayedCode(page)).toBe(await point.getPosterCode());
 });
 
 test('archives and restores a point, and hands it to a colleague', async ({ backend, openApp }) => {

@@ -1,4 +1,3 @@
-import { administeredPointsQuery } from '@tich/domain/queries/identification';
 import { DAY_MS, HOUR_MS } from '@tich/domain/time';
 import { createIdentificationClient } from '../../dev/client/createIdentificationClient.js';
 import { createPhone, openProfileLink } from '../support/browser/accountSteps.js';
@@ -9,9 +8,11 @@ import {
   getTextbox,
   getTile,
   openPoint,
+  readDisplayedCode,
   scanAndConfirm,
 } from '../support/browser/identificationSteps.js';
 import { getButton, getHeading, getVisibleText } from '../support/browser/paymentSteps.js';
+import { createRosterCsv } from '../support/createRosterCsv.js';
 import { createWorkbook } from '../support/createWorkbook.js';
 import { expect, test } from './fixtures.js';
 
@@ -70,13 +71,11 @@ test('a teacher goes from the role request to the roll-call and its export', asy
   });
 
   await test.step('sees a pupil who registers later arrive, and excuses another', async () => {
-    const [point] = await backend.store.query(
-      administeredPointsQuery,
-      { adminId: teacher.uid },
-      { limit: 1 },
-    );
     const pupilPage = await openApp(await backend.registerAccount({ phone: pupilPhone }));
-    await scanAndConfirm(pupilPage, await identification.openPoint(teacher, point).getLiveCode());
+    await getButton(page, 'QR code').click();
+    const liveCode = await readDisplayedCode(page);
+    await getButton(page, 'Today').click();
+    await scanAndConfirm(pupilPage, liveCode);
     await expect(getHeading(pupilPage, 'Admitted')).toBeVisible();
     await expect(getVisibleText(pupilPage, 'Đỗ Đức Đạt')).toBeVisible();
 
@@ -95,9 +94,9 @@ test('a teacher goes from the role request to the roll-call and its export', asy
     expect(statement).toContain('HS001,Đỗ Đức Đạt,Present,,Học sinh,,,Phone');
     expect(statement).toContain('HS002,Trần Thị Bình,Excused,,,,,Marked by Lê Minh Châu');
     expect((await downloadText(page, 'Attendance grid')).split('\r\n').slice(1)).toEqual([
-      `HS004,"'${FORMULA_NAME}",,,,,,,Absent,0,0,1`,
       'HS002,Trần Thị Bình,,,,,,,Excused,0,1,0',
       'HS001,Đỗ Đức Đạt,,,,,,,Present,1,0,0',
+      `HS004,"'${FORMULA_NAME}",,,,,,,Absent,0,0,1`,
     ]);
   });
 });
@@ -145,4 +144,18 @@ test('a car park shows who is inside, and its attendant records an exit', async 
   await getButton(page, 'Record exit').click();
   await expect(getTile(page, 'Inside: 0/40')).toBeVisible();
   await expect(getHeading(page, 'Nobody is inside')).toBeVisible();
+});
+
+test('the list of absent members continues past its first page', async ({ backend, openApp }) => {
+  const point = await createIdentificationClient(backend).createPoint();
+  await point.importRoster(`${createRosterCsv(55)}\nLAST,Lương Hải Yến,`);
+  const page = await openApp(point.admin);
+  await openPoint(page, point.name);
+  await getButton(page, 'Absent').click();
+
+  await expect(async () => {
+    // After a wheel event, headless Chromium can withhold the idle callbacks that draw more rows.
+    await getRow(page, /TV\d+/).last().scrollIntoViewIfNeeded();
+    await expect(getRow(page, 'Lương Hải Yến')).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
 });

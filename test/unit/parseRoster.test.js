@@ -143,6 +143,11 @@ test('names each bad row and its cause, by the row number in the spreadsheet', a
   assert.equal(errors[3].firstRowNumber, 4);
 });
 
+test('reports a nameless row with other details, and skips one with only an ordinal', async () => {
+  const { errors } = await parseContent('STT,Họ tên,Ngày sinh\n1,Lê An,\n2,,05/03/2011\n3,,');
+  assert.deepEqual(errors, [{ rowNumber: 3, cause: 'missingName', fullName: '', value: '' }]);
+});
+
 test('lists the sheets and the unused columns, and reads the chosen sheet', async () => {
   const workbook = createWorkbook({
     '10A1': [['Họ tên'], ['Nguyễn Văn An']],

@@ -19,11 +19,13 @@ export async function recountOccupancy(transaction, pointId) {
 
 export async function incrementOccupancy(transaction, { id, capacity }) {
   if (!capacity) return;
-  const count = (await transaction.get(getCounterPath(id)))?.count ?? 0;
-  if (count >= capacity) {
-    throw new AppError('pointFull', `occupancy must be below ${capacity}, received ${count}`);
-  }
-  transaction.set(getCounterPath(id), { count: count + 1 });
+  await transaction.compareAndSet(getCounterPath(id), (counter) => {
+    const count = counter?.count ?? 0;
+    if (count >= capacity) {
+      throw new AppError('pointFull', `occupancy must be below ${capacity}, received ${count}`);
+    }
+    return { count: count + 1 };
+  });
 }
 
 export function decrementOccupancy(transaction, { id, capacity }) {

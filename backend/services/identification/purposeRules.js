@@ -39,9 +39,11 @@ const serviceRules = {
   async admit(transaction, { point, serviceLevel, now }) {
     const levelKey = Buffer.from(serviceLevel ?? '').toString('hex');
     const path = `${getPointPath(point.id)}/queues/${getDayKey(now)}_${levelKey}`;
-    const queueNumber = ((await transaction.get(path))?.lastNumber ?? 0) + 1;
-    transaction.set(path, { lastNumber: queueNumber, deleteAt: addDuration(now, 2 * DAY_MS) });
-    return { queueNumber };
+    const { lastNumber } = await transaction.compareAndSet(path, (queue) => ({
+      lastNumber: (queue?.lastNumber ?? 0) + 1,
+      deleteAt: addDuration(now, 2 * DAY_MS),
+    }));
+    return { queueNumber: lastNumber };
   },
 };
 

@@ -75,13 +75,11 @@ function ResultText({ children, ...textProps }) {
 function ResultDetails({ checkIn }) {
   const { t } = useTranslation('identification');
   const { formatRecentTime } = useFormat();
-  const details = [
-    t(`purposes.${checkIn.purpose}`),
-    checkIn.serviceLevel,
-    // No-break spaces keep the time from standing alone on a line.
-    [getMethodText(checkIn, t), formatRecentTime(checkIn.createdAt)].join('\u00A0·\u00A0'),
+  const lines = [
+    joinDetails(t(`purposes.${checkIn.purpose}`), checkIn.serviceLevel),
+    joinDetails(getMethodText(checkIn, t), formatRecentTime(checkIn.createdAt)),
   ];
-  return <ResultText>{joinDetails(...details)}</ResultText>;
+  return <ResultText>{lines.join('\n')}</ResultText>;
 }
 
 function getAdmissionNote({ isRepeat, direction, durationMs }, t) {

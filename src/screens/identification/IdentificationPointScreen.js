@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { Screen } from '../../components/Screen.js';
+import { spacing } from '../../constants/theme.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useToast } from '../../hooks/useToast.js';
 import { CodeTab } from './CodeTab.js';
@@ -64,7 +66,7 @@ export function IdentificationPointScreen({ navigation, route, point }) {
 
   return (
     <Screen title={point.name} actions={actions} footer={footer} isScrollable={false}>
-      <ChipRow>
+      <ChipRow style={styles.tabs}>
         {Object.keys(COMPONENT_BY_TAB).map((tab) => (
           <Chip
             key={tab}
@@ -79,3 +81,7 @@ export function IdentificationPointScreen({ navigation, route, point }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { paddingBottom: spacing.xs },
+});

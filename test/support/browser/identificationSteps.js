@@ -15,6 +15,19 @@ export async function openPoint(page, pointName, tabName = 'Today') {
   await getButton(page, tabName).click();
 }
 
+/** Decodes the QR code that the page shows, from its pixels. */
+export async function readDisplayedCode(page) {
+  const png = await page.getByRole('img', { name: /^QR code of/ }).screenshot();
+  return page.evaluate(
+    async (bytes) => {
+      const image = await createImageBitmap(new Blob([Uint8Array.from(bytes)]));
+      const [code] = await new window.BarcodeDetector().detect(image);
+      return code.rawValue;
+    },
+    [...png],
+  );
+}
+
 export async function scanAndConfirm(page, payload) {
   await scanCode(page, payload);
   await getConfirmButton(page).click();

@@ -6,6 +6,8 @@ const NOTE_PATTERN =
   /^(?:#|(?:tổng|tong (?:so|cong)|sĩ số|danh sách|ghi chú|lưu ý|người lập|giáo viên chủ nhiệm|gvcn|hiệu trưởng|(?:grand |sub)?total|notes?)(?:$|[\s:])|cộng:?$|\(ký|.{0,40}ngày.{1,8}tháng.{1,8}năm)/i;
 const ROUNDED_NUMBER_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 
+const hasContent = (cell) => /[\p{L}\p{N}]/u.test(cell ?? '');
+
 function selectCells(row, { nameColumns, phoneColumn, codeColumn }) {
   const getOptionalCell = (index) => (isPlaceholder(row[index] ?? '') ? null : row[index]);
   const nameParts = nameColumns.map((index) => row[index]).filter(Boolean);
@@ -51,7 +53,9 @@ function isNoteRow(row, { fullName }) {
 
 function holdsNobody(row, cells, { headings, nameColumns: [nameColumn] }) {
   const isRepeatedHeader = cells.fullName && row[nameColumn] === headings[nameColumn];
-  return isRepeatedHeader || !/[\p{L}\p{N}]/u.test(Object.values(cells).join(''));
+  // An unused line of a form has its ordinal and nothing else.
+  const isUnused = !Object.values(cells).some(hasContent) && row.filter(hasContent).length < 2;
+  return isRepeatedHeader || isUnused;
 }
 
 /** Returns why a row's cells cannot be trusted to stand in their columns, or null. */
