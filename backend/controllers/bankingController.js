@@ -21,6 +21,8 @@ import {
 import { depositSteps, withdrawalSteps } from '../services/banking/fundingService.js';
 import { collectReceivables } from '../services/banking/receivableService.js';
 
+const FUNDING_ENDPOINT = { schema: fundingParamsSchema, rateLimit: 'bankTransfer' };
+
 export const bankingController = {
   lookUpBankAccount: defineCallable({
     schema: bankAccountSchema,
@@ -32,10 +34,14 @@ export const bankingController = {
     rateLimit: 'bankLink',
     handle: requestBankLink,
   }),
-  confirmBankLink: defineCallable({ schema: confirmBankLinkSchema, handle: confirmBankLink }),
+  confirmBankLink: defineCallable({
+    schema: confirmBankLinkSchema,
+    rateLimit: 'bankLinkCode',
+    handle: confirmBankLink,
+  }),
   deleteBankAccount: defineCallable({ schema: deleteBankAccountSchema, handle: deleteBankAccount }),
-  deposit: defineRequest({ schema: fundingParamsSchema, ...depositSteps }),
-  withdraw: defineRequest({ schema: fundingParamsSchema, ...withdrawalSteps }),
+  deposit: defineRequest({ ...FUNDING_ENDPOINT, ...depositSteps }),
+  withdraw: defineRequest({ ...FUNDING_ENDPOINT, ...withdrawalSteps }),
   bankWebhook: defineBankWebhook(applyBankEvent),
   settleBankTransfers: settleBankTransfersJob,
   collectReceivables: defineJob({ schedule: 'every 5 minutes', handle: collectReceivables }),

@@ -14,4 +14,4 @@ export const EXPIRING_COLLECTIONS = [
 ];
 
 /** The collections that are written often and read only by id. */
-export const UNQUERIED_COLLECTIONS = ['bankCredits', 'requests'];
+export const UNQUERIED_COLLECTIONS = ['bankCredits', 'requests', 'usedCaptures'];

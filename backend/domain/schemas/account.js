@@ -4,9 +4,9 @@ import {
   createRequiredTextSchema,
   fullNameSchema,
   languageSchema,
-  phoneSchema,
   pinSchema,
 } from './common.js';
+import { phoneSchema } from './phone.js';
 
 const REPEATED_DIGIT = /^(\d)\1+$/;
 

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { normalizePhone } from '../phone.js';
 
 // A check's message is a key: an error code, or an entry of the translations' `validation` group.
 
@@ -7,8 +6,14 @@ export const MIN_AMOUNT = 1_000;
 export const MAX_AMOUNT = 500_000_000;
 export const LANGUAGES = ['vi', 'en'];
 
-/** A document id. Excludes `/` and Firestore's reserved `__…__`, so it is safe inside a path. */
-export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
+/**
+ * A document id. It excludes `/`, Firestore's reserved `__…__` and inherited names such as
+ * `constructor`, so it is safe inside a path and as the key of a map.
+ */
+export const idSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9][\w-]{0,127}$/)
+  .refine((id) => !(id in Object.prototype));
 
 export const languageSchema = z.enum(LANGUAGES);
 
@@ -23,11 +28,7 @@ export const amountSchema = z
 
 export const pinSchema = z.string('invalidPin').regex(/^\d{6}$/, 'invalidPin');
 
-export const phoneSchema = z
-  .string('invalidPhone')
-  .max(40, 'invalidPhone')
-  .transform(normalizePhone)
-  .pipe(z.string('invalidPhone'));
+export { phoneSchema } from './phone.js';
 
 /** One line of a user's text, composed (NFC), with white space and control characters collapsed. */
 export function createTextSchema(maxLength) {
