@@ -7,6 +7,7 @@ import {
 } from '../../desfire/personalisation.js';
 import { createDigits, createId } from '../../utils/ids.js';
 import { computeKeyedHash } from '../../utils/keyedHash.js';
+import { enforceRateLimit } from '../rateLimitService.js';
 import { createCardScopedId, getCardPath, requireCardStatus } from './cardDirectory.js';
 import { encodeApdu } from './cardExchanges.js';
 import { deriveCardKey } from './cardKeys.js';
@@ -77,7 +78,8 @@ function describeFace({ id, last4, printedQr }) {
  * One round trip of personalisation. Without a `sessionId` it starts or resumes the card. Returns
  * `{ sessionId, apdus, progress }` to go on, or `{ card, wasIssued }` at the end.
  */
-export function personaliseCard(context, input) {
+export async function personaliseCard(context, input) {
+  if (!input.sessionId) await enforceRateLimit(context, 'cardPersonalisation', context.user.id);
   const cardPath = getCardPath(input.nfcUid);
   const sessionPath = `cardPersonalisations/${input.nfcUid}`;
   return context.store.runTransaction(async (transaction) => {
