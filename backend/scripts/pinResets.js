@@ -1,4 +1,4 @@
-import { phoneSchema } from '@tich/domain/schemas/common';
+import { phoneSchema } from '@tich/domain/schemas/phone';
 import { parseInput } from '../middleware/validation.js';
 import {
   approvePinReset,
