@@ -74,12 +74,13 @@ export const identificationController = {
   updateMember: defineAdminCallable(updateMemberSchema, updateMember),
   removeMember: defineAdminCallable(memberReferenceSchema, removeMember),
   previewRoster: defineAdminCallable(previewRosterSchema, previewRoster, {
-    rateLimit: 'report',
+    rateLimit: 'rosterPreview',
     // Base64 takes four characters for three bytes.
     maxInputSize: MAX_ROSTER_BYTE_COUNT * 1.5,
     options: { memory: '1GiB', concurrency: 2, timeoutSeconds: 120 },
   }),
   importMembers: defineAdminCallable(importMembersSchema, importMembers, {
+    rateLimit: 'rosterBatch',
     maxInputSize: 256 * 1024,
   }),
 

@@ -1,5 +1,6 @@
 import { roleHoldersQuery, roleRequestsQuery } from '@tich/domain/queries/identification';
-import { createRequiredTextSchema, phoneSchema } from '@tich/domain/schemas/common';
+import { createRequiredTextSchema } from '@tich/domain/schemas/common';
+import { phoneSchema } from '@tich/domain/schemas/phone';
 import { formatVietnamTime } from '@tich/domain/time';
 import { z } from 'zod';
 import { parseInput } from '../middleware/validation.js';

@@ -13,9 +13,9 @@ import {
   dayKeySchema,
   fullNameSchema,
   idSchema,
-  phoneSchema,
   pointFieldsSchema,
 } from './common.js';
+import { phoneSchema } from './phone.js';
 
 const MAX_CAPACITY = 100_000;
 
