@@ -1,6 +1,7 @@
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { handleCall } from './middleware/callProtocol.js';
+import { redactErrors } from './middleware/errorRedaction.js';
 
 const REGION = 'asia-southeast1';
 
@@ -20,7 +21,11 @@ export function createFunctions(context, endpoints, sharedOptions = {}) {
   return Object.fromEntries(
     Object.entries(endpoints).map(([name, endpoint]) => {
       const options = { region: REGION, ...sharedOptions, ...endpoint.options };
-      return [name, FACTORY_BY_KIND[endpoint.kind](context, options, { ...endpoint, name })];
+      const handle = redactErrors(endpoint.handle);
+      return [
+        name,
+        FACTORY_BY_KIND[endpoint.kind](context, options, { ...endpoint, name, handle }),
+      ];
     }),
   );
 }

@@ -5,6 +5,7 @@ import { captureRefusal } from '../utils/captureRefusal.js';
 import { createReference } from '../utils/ids.js';
 import { consumeCardLimit } from './card/cardLimitService.js';
 import { ROUTE_BY_KIND, locatePayee } from './payees/payeeRoutes.js';
+import { enforceRateLimit } from './rateLimitService.js';
 import { acceptRequest, deferRequest, refuseRequest } from './requestService.js';
 import { recordTransaction } from './transactionRecords.js';
 import { getSpendableWallet } from './walletService.js';
@@ -74,6 +75,8 @@ export async function executePayment(context, transaction, request, payer = cont
     }),
   );
   if (error) {
+    // The record names the payee and costs the caller nothing, like a name enquiry.
+    await enforceRateLimit(context, 'refusedPayment', context.caller.uid);
     recordTransaction(context, transaction, {
       ...payerFields,
       status: 'failed',
