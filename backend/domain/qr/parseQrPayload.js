@@ -26,6 +26,8 @@ const createUnsupportedCode = (reason) => ({ type: 'unsupported', reason });
 export function parseQrPayload(payload) {
   if (typeof payload !== 'string') return createUnsupportedCode('malformed');
   if (payload.length > MAX_PAYLOAD_LENGTH) return createUnsupportedCode('tooLong');
+  // A lone surrogate has no UTF-8 form, so Firestore cannot store a text that holds one.
+  if (/\p{Cs}/u.test(payload)) return createUnsupportedCode('malformed');
   try {
     for (const parseCode of PARSERS) {
       const code = parseCode(payload.trim());
