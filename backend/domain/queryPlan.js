@@ -1,3 +1,5 @@
+import { SHARDS } from './shards.js';
+
 /**
  * Resolves a query definition from `queries/` and its values into the clauses that the server's
  * and the app's Firestore SDKs both apply. Definitions are data, so that a test can derive the
@@ -9,6 +11,7 @@
  *     optionalWhere: { from: ['createdAt', '>='] },         // skipped when the value is nullish
  *     orderBy: [['createdAt', 'desc']],
  *     sum: ['amount'],                                      // the fields that an aggregation sums
+ *     isSharded: true,                                      // the index starts with `shard`
  *   };
  */
 export function planQuery(definition, values = {}) {
@@ -26,7 +29,10 @@ export function planQuery(definition, values = {}) {
   return {
     collectionPath: collection?.replace(/\{(\w+)\}/g, (_match, name) => getRequiredValue(name)),
     collectionGroup,
-    filters: clauses.map(([name, [field, operator]]) => [field, operator, getRequiredValue(name)]),
+    filters: [
+      ...(definition.isSharded ? [['shard', 'in', SHARDS]] : []),
+      ...clauses.map(([name, [field, operator]]) => [field, operator, getRequiredValue(name)]),
+    ],
     orderBy,
   };
 }

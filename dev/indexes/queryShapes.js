@@ -36,6 +36,7 @@ function createShape(name, definition, filters) {
     collectionGroup: collectionGroup ?? collection.split('/').at(-1),
     queryScope: collectionGroup ? 'COLLECTION_GROUP' : 'COLLECTION',
     fields: [
+      ...(definition.isSharded ? [{ fieldPath: 'shard', order: 'ASCENDING' }] : []),
       ...arrayFields.map((fieldPath) => ({ fieldPath, arrayConfig: 'CONTAINS' })),
       ...equalityFields.map((fieldPath) => ({ fieldPath, order: 'ASCENDING' })),
       ...[...directionByField].map(([fieldPath, direction]) => ({

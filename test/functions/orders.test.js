@@ -40,6 +40,13 @@ describe('createOrder', () => {
     ]);
   });
 
+  test('gives ten concurrent orders at one point the numbers 1 to 10', async () => {
+    const shop = await createShop(backend);
+    const expectedNumbers = Array.from({ length: 10 }, (_, index) => index + 1);
+    const orders = await Promise.all(expectedNumbers.map(() => shop.createOrder()));
+    assert.deepEqual(new Set(orders.map(({ number }) => number)), new Set(expectedNumbers));
+  });
+
   test('accepts 100 lines of 80 characters, and refuses what is past a limit', async () => {
     const shop = await createShop(backend);
     const line = { product: 'ế'.repeat(80), qty: 1, unitPrice: 5_000_000 };

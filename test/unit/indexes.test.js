@@ -7,6 +7,21 @@ import { listQueryShapes } from '../../dev/indexes/queryShapes.js';
 // Firestore's limit on composite indexes, and on single-field configurations, without billing.
 const MAX_CONFIGURATION_COUNT = 200;
 
+const PAYMENT_COLLECTIONS = [
+  'bankBookings',
+  'bankCredits',
+  'bankTransfers',
+  'journalEntries',
+  'nameEnquiries',
+  'orders',
+  'paymentRequests',
+  'quotes',
+  'rateLimits',
+  'requests',
+  'transactions',
+  'wallets',
+];
+
 const { indexes, fieldOverrides } = JSON.parse(
   await readFile(new URL('../../firestore.indexes.json', import.meta.url)),
 );
@@ -46,19 +61,21 @@ test("a wallet's statement is indexed by owner and wallet, newest first", () => 
   );
 });
 
-test('no index that a payment writes starts with a time', () => {
-  for (const collectionName of ['transactions', 'journalEntries', 'requests', 'wallets']) {
+test('in each index that a payment writes, a random field comes before any time', () => {
+  const isSequential = (fieldPath) => /At$|^dayKey$/.test(fieldPath);
+  const isRandom = (fieldPath) => /Id$|^shard$/.test(fieldPath);
+  for (const collectionName of PAYMENT_COLLECTIONS) {
     const isInCollection = ({ collectionGroup }) => collectionGroup === collectionName;
     const [defaultOverride, ...overrides] = fieldOverrides.filter(isInCollection);
     assert.deepEqual([defaultOverride.fieldPath, defaultOverride.indexes], ['*', []]);
-    const firstFields = [
-      ...overrides,
-      ...indexes.filter(isInCollection).map(({ fields }) => fields[0]),
-    ];
-    assert.deepEqual(
-      firstFields.filter(({ fieldPath }) => fieldPath.endsWith('At')),
-      [],
+    const leadingFieldPaths = [
+      ...overrides.filter((override) => override.indexes.length > 0).map((override) => [override]),
+      ...indexes.filter(isInCollection).map(({ fields }) => fields),
+    ].map(
+      (fields) =>
+        fields.find(({ fieldPath }) => isSequential(fieldPath) || isRandom(fieldPath))?.fieldPath,
     );
+    assert.deepEqual(leadingFieldPaths.filter(isSequential), [], collectionName);
   }
 });
 

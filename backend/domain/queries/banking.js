@@ -12,6 +12,7 @@ export const dueBankTransfersQuery = {
   collection: 'bankTransfers',
   where: { now: ['nextCheckAt', '<='] },
   orderBy: [['nextCheckAt', 'asc']],
+  isSharded: true,
 };
 
 export const bankTransfersByStatusQuery = {
@@ -28,6 +29,7 @@ export const receivablesQuery = {
 export const bankBookingsQuery = {
   collection: 'bankBookings',
   where: { dayKey: ['dayKey', '=='] },
+  isSharded: true,
 };
 
 export const unclaimedFundsQuery = { collection: 'unclaimedFunds' };

@@ -21,6 +21,7 @@ export const overdueOrdersQuery = {
   collection: 'orders',
   where: { status: ['status', '=='], now: ['expiresAt', '<='] },
   orderBy: [['expiresAt', 'asc']],
+  isSharded: true,
 };
 
 export const heldPaymentRequestsQuery = {

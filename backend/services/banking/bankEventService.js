@@ -17,6 +17,23 @@ export function applyBankEvent(context, event) {
   return HANDLER_BY_EVENT_TYPE[type](context, data);
 }
 
+function getRecordPath({ type, data }) {
+  return type === 'credit.updated'
+    ? `bankCredits/${data.creditId}`
+    : `bankTransfers/${data.reference}`;
+}
+
+/** Omits the events whose status is already stored, with one round trip and no transaction. */
+async function omitAppliedEvents({ store }, events) {
+  const validEvents = events.filter((event) => eventSchema.safeParse(event).success);
+  const records = await store.getAll(validEvents.map(getRecordPath));
+  const appliedEvents = validEvents.filter(
+    ({ data }, index) =>
+      records[index]?.status === data.status && records[index].amount === data.amount,
+  );
+  return events.filter((event) => !appliedEvents.includes(event));
+}
+
 /**
  * Applies each event since the last replay, which recovers those whose webhooks were lost.
  * Returns `{ eventId, message }` for each event that breaks the contract.
@@ -28,7 +45,7 @@ export async function replayBankEvents(context) {
   do {
     page = await context.bank.listEvents(lastEventId);
     if (page.events.length === 0) break;
-    for (const event of page.events) {
+    for (const event of await omitAppliedEvents(context, page.events)) {
       const { error } = await captureRefusal(() => applyBankEvent(context, event));
       if (error) rejectedEvents.push({ eventId: event.eventId, message: error.message });
     }

@@ -1,3 +1,4 @@
+import { chooseShard } from '@tich/domain/shards';
 import { getDayKey } from '@tich/domain/time';
 import { increment } from '../../store/documents.js';
 import { postJournalEntry } from '../ledgerService.js';
@@ -16,6 +17,7 @@ export async function postBankEntry(context, transaction, { booking, ...entry })
   transaction.create(`bankBookings/${entryId}`, {
     bankReference: booking.bankReference,
     dayKey: getDayKey(booking.time),
+    shard: chooseShard(),
   });
   return entryId;
 }

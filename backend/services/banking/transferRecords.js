@@ -1,3 +1,4 @@
+import { chooseShard } from '@tich/domain/shards';
 import { MINUTE_MS, SECOND_MS, addDuration } from '@tich/domain/time';
 import { createReference } from '../../utils/ids.js';
 import { postJournalEntry } from '../ledgerService.js';
@@ -17,6 +18,7 @@ function createTransfer(context, transaction, reference, { delayMs, ...fields })
     status: 'pending',
     createdAt,
     nextCheckAt: addDuration(createdAt, delayMs),
+    shard: chooseShard(),
   });
 }
 

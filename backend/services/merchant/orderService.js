@@ -1,4 +1,5 @@
 import { ORDER_LIFETIME_MS, calculateOrderTotal } from '@tich/domain/orders';
+import { chooseShard } from '@tich/domain/shards';
 import { addDuration } from '@tich/domain/time';
 import { createVirtualAccountCode, createVirtualAccountNumber } from '../virtualAccounts.js';
 import { closeOrder, getOrderPath, getOwnedOrder, requireOpenOrder } from './orderRecords.js';
@@ -21,16 +22,17 @@ export function createOrder(context, { pointId, lines, amount }) {
   const id = createVirtualAccountNumber(context, 'order');
   const total = amount ?? calculateOrderTotal(lines);
   return context.store.runTransaction(async (transaction) => {
-    const [point, till] = await Promise.all([
-      getOwnedPoint(context, transaction, pointId).then(requireActivePoint),
-      transaction.get(getTillPath(pointId)),
-    ]);
+    const point = requireActivePoint(await getOwnedPoint(context, transaction, pointId));
+    const { lastOrderNumber } = await transaction.compareAndSet(getTillPath(pointId), (till) => ({
+      lastOrderNumber: ((till?.lastOrderNumber ?? 0) % MAX_ORDER_NUMBER) + 1,
+      recentProducts: mergeRecentProducts(lines ?? [], till?.recentProducts ?? []),
+    }));
     const createdAt = context.clock.now();
     const order = {
       ownerId: point.ownerId,
       pointId,
       pointName: point.name,
-      number: ((till?.lastOrderNumber ?? 0) % MAX_ORDER_NUMBER) + 1,
+      number: lastOrderNumber,
       lines: lines ?? [],
       total,
       qrPayload: createVirtualAccountCode(context, id, { amount: total }),
@@ -39,11 +41,7 @@ export function createOrder(context, { pointId, lines, amount }) {
       createdAt,
       expiresAt: addDuration(createdAt, ORDER_LIFETIME_MS),
     };
-    transaction.create(getOrderPath(id), order);
-    transaction.set(getTillPath(pointId), {
-      lastOrderNumber: order.number,
-      recentProducts: mergeRecentProducts(order.lines, till?.recentProducts ?? []),
-    });
+    transaction.create(getOrderPath(id), { ...order, shard: chooseShard() });
     return { ...order, id };
   });
 }
