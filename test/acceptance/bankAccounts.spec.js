@@ -24,7 +24,7 @@ test('links a bank account, deposits and withdraws', async ({ backend, openApp }
   await enterBankAccount(page, accountNumber);
   await expect(page.getByText('NGUYEN VAN AN')).toBeVisible();
   await page.getByRole('button', { name: 'Link this account' }).click();
-  await expect(page.getByRole('dialog', { name: "Enter the bank's code" })).toBeVisible();
+  await expect(page.getByRole('dialog', { name: 'Enter the bank’s code' })).toBeVisible();
   const code = await backend.readLatestCode(user.phone);
   await enterBankCode(page, code === '111111' ? '222222' : '111111');
   await expect(page.getByText('That code is wrong.')).toBeVisible();
@@ -100,7 +100,7 @@ test('fills in a bank account from its VietQR code', async ({ backend, openApp }
   await page.getByRole('button', { name: 'Add a bank account' }).click();
   await page.getByRole('button', { name: /Scan your VietQR code/ }).click();
   await page.scan(OUTSIDE_CODES.promptpay);
-  await expect(page.getByText("This is not a bank account's VietQR code.")).toBeVisible();
+  await expect(page.getByText('This is not a bank account’s VietQR code.')).toBeVisible();
   await page.scan(payload);
 
   await expect(page.getByRole('button', { name: 'Bank: Techcombank' })).toBeVisible();
