@@ -40,6 +40,7 @@ export const biometricController = {
   }),
   startTemplateWrite: defineCallable({
     schema: startTemplateWriteSchema,
+    rateLimit: 'cardChallenge',
     handle: startTemplateWrite,
   }),
   finishTemplateWrite: defineCallable({
@@ -50,6 +51,7 @@ export const biometricController = {
   removeBiometric: defineCallable({ schema: templateReferenceSchema, handle: removeBiometric }),
   startTemplateErasure: defineCallable({
     schema: startTemplateErasureSchema,
+    rateLimit: 'cardChallenge',
     handle: startTemplateErasure,
   }),
 

@@ -3,6 +3,7 @@ import { HOUR_MS, addDuration } from '@tich/domain/time';
 import { extractCapture, loadModality } from '../../biometrics/modalities.js';
 import { createId } from '../../utils/ids.js';
 import { requireCardStatus } from '../card/cardDirectory.js';
+import { enforceRateLimit } from '../rateLimitService.js';
 import { acceptRequest } from '../requestService.js';
 import { claimCaptures } from './captureReplay.js';
 import { analyzeCaptureSeries } from './captureSeries.js';
@@ -79,6 +80,8 @@ export const enrollmentSteps = {
   // the record is made here, from the images that a repeat of the request carries too.
   async complete(context, answer, { params }) {
     if (answer.state !== 'succeeded' || !params.cardId) return answer;
+    // A repeat skips the request's own rate limit, and still costs an extraction.
+    await enforceRateLimit(context, 'biometricEnrollment', context.caller.uid);
     const { templateRef, imageIndex } = answer.result;
     const secret = await requireSecret(context.store, templateRef);
     const image = Buffer.from(params.images[imageIndex], 'base64');
