@@ -30,8 +30,15 @@ function collectAttendance(members, records) {
   const peopleById = new Map(
     members.map((member) => [member.id, { ...member, isMember: true, outcomeByDay: {} }]),
   );
+  // A member's days as a visitor belong in the same row.
+  const memberIdByUserId = new Map(
+    records
+      .filter(({ userId, memberId }) => userId && memberId)
+      .map(({ userId, memberId }) => [userId, memberId]),
+  );
   for (const record of records) {
-    const personId = record.memberId ?? record.userId ?? record.id;
+    const { id, userId, memberId } = record;
+    const personId = memberId ?? memberIdByUserId.get(userId) ?? userId ?? id;
     if (!peopleById.has(personId)) peopleById.set(personId, { ...record, outcomeByDay: {} });
     peopleById.get(personId).outcomeByDay[getDayKey(record.createdAt)] =
       record.result === 'admitted' ? 'present' : record.result;

@@ -173,6 +173,43 @@ describe('entry and parking', () => {
   });
 });
 
+describe('a visitor who becomes a member', () => {
+  const ADDITIONS = {
+    'by hand': (point, { phone }) => point.addMember({ fullName: 'Lê An', phone }),
+    'by import': (point, { phone }) => point.importRoster(`Họ tên,SĐT\nLê An,${phone}`),
+  };
+  for (const [title, addMember] of Object.entries(ADDITIONS)) {
+    test(`is present once and not absent, when added ${title}`, async () => {
+      const point = await createPoint();
+      await checkIn(point, users[0]);
+      await addMember(point, users[0]);
+
+      await assertSummary(point, { presentCount: 1, absentCount: 0 });
+      assert.equal((await checkIn(point, users[0])).isRepeat, true);
+      const [member] = await point.listMembers();
+      assert.equal((await point.listCheckIns({ memberId: member.id })).length, 1);
+    });
+  }
+
+  test('is absent if the visit was on an earlier day', async () => {
+    const point = await createPoint();
+    await checkIn(point, users[0]);
+    advanceToNextDay(HOUR_MS);
+    await point.addMember(users[0]);
+    await assertSummary(point, { presentCount: 0, absentCount: 1 });
+  });
+
+  test('keeps a mark that is later than the visit', async () => {
+    const point = await createPoint();
+    const { id: memberId, fullName } = await point.addMember({ fullName: 'Lê An' });
+    await checkIn(point, users[0]);
+    backend.clock.advance(MINUTE_MS);
+    await point.call('markAttendance', { memberId, result: 'excused' });
+    await point.call('updateMember', { memberId, fullName, phone: users[0].phone });
+    await assertSummary(point, { presentCount: 0, excusedCount: 1, absentCount: 0 });
+  });
+});
+
 describe('service', () => {
   test('numbers each service level from 1 each day', async () => {
     const point = await createPoint({ purpose: 'service', serviceLevels: ['BHYT', 'Dịch vụ/VIP'] });

@@ -60,6 +60,17 @@ test('the grid marks absences only on session days within a membership', () => {
   ]);
 });
 
+test('the grid has one row for a visitor who became a member', () => {
+  const members = [createMember('An', { createdAt: parseTime('05T06:00') })];
+  const checkIns = [
+    createCheckIn('04T07:00', { userId: 'user', fullName: 'Visitor' }),
+    createCheckIn('05T07:00', { userId: 'user', memberId: 'An' }),
+  ];
+  const range = { fromDay: '2027-01-04', toDay: '2027-01-05' };
+  const [, ...rows] = buildAttendanceGrid({ members, checkIns, range }, t);
+  assert.deepEqual(rows.map(String), [',An,Present,Present,2,0,0']);
+});
+
 test('a stay is given in its two largest units', () => {
   assert.deepEqual(
     [-500, 60_000, 3_660_000, 90_000_000].map((durationMs) => getStayText(durationMs, t)),

@@ -5,6 +5,7 @@ import { MAX_ROSTER_BYTE_COUNT, MAX_ROSTER_ROW_COUNT } from '@tich/domain/identi
 import { rosterMemberSchema } from '@tich/domain/schemas/identification';
 import fc from 'fast-check';
 import { parseRoster } from '../../backend/services/identification/roster/parseRoster.js';
+import { exceedsMaxExtent } from '../../backend/services/identification/roster/workbookExtent.js';
 import { createRosterCsv } from '../support/createRosterCsv.js';
 import { createWorkbook } from '../support/createWorkbook.js';
 
@@ -35,6 +36,23 @@ for (const [title, expectedCode, content, fileName = 'a.csv'] of REFUSALS) {
   test(`refuses ${title} with ${expectedCode}`, () =>
     assert.rejects(parseRoster(Buffer.from(content), fileName), { code: expectedCode }));
 }
+
+test("a workbook's extent is measured without loading it, from the cells that have content", () => {
+  const expectedByCellXml = {
+    '<c r="XFD1048576"><v>1</v></c>': true,
+    '<c r="A1048576" t="s"><v>1</v></c>': true,
+    '<c r="XFD1"><v>1</v></c><x:c s="1" r="A2000"><x:v>1</x:v></x:c>': true,
+    '<c r="XFD1048576" s="1"/>': false,
+    '<c r="CZ20050"><v>1</v></c>': false,
+  };
+  for (const [cellXml, expected] of Object.entries(expectedByCellXml)) {
+    assert.equal(
+      exceedsMaxExtent(createWorkbook({ A: `<row>${cellXml}</row>` })),
+      expected,
+      cellXml,
+    );
+  }
+});
 
 test('reads the largest roster', async () => {
   const bytes = Buffer.from(createRosterCsv(MAX_ROSTER_ROW_COUNT));

@@ -40,6 +40,8 @@ export const absentMembersQuery = {
   ],
 };
 
+export const pointVisitsQuery = { collection: VISITS };
+
 export const dayVisitsQuery = {
   collection: VISITS,
   where: { day: ['day', '=='], result: ['result', '=='] },

@@ -8,7 +8,8 @@ import {
 import { arrayRemove } from '../../store/documents.js';
 import { decrementOccupancy } from './occupancyCounter.js';
 import { getPointPath } from './pointAccess.js';
-import { hasOtherAdmin } from './pointAdminService.js';
+import { hasOtherAdmin, readAdmins } from './pointAdminService.js';
+import { erasePointRecords } from './pointErasure.js';
 import { getRoleRequestPath } from './roleRequestService.js';
 import { isInside } from './visitRecords.js';
 
@@ -50,11 +51,22 @@ function removeVisit(store, path) {
   });
 }
 
+/** A colleague whose role was revoked can get it back, and so keeps a point's records. */
+async function eraseOrphanedPoints(context, userId) {
+  const { store } = context;
+  for await (const point of store.iterate(administeredPointsQuery, { adminId: userId })) {
+    const admins = await readAdmins(store, point);
+    if (admins.every(({ id }) => id === userId)) await erasePointRecords(context, point.id);
+  }
+}
+
 /**
  * Unlinks the user from every point. A roster entry, and the name that it gave to a check-in, are
  * the organisation's records and stay; the entry remains bound to the uid that is being retired.
  */
-export async function removeIdentificationData({ store }, userId) {
+export async function removeIdentificationData(context, userId) {
+  const { store } = context;
+  await eraseOrphanedPoints(context, userId);
   await store.delete(getRoleRequestPath(userId));
   await updateMatches(store, administeredPointsQuery, { adminId: userId }, () => ({
     adminIds: arrayRemove(userId),

@@ -3,14 +3,14 @@ import { createMemberIndexFields } from '@tich/domain/memberSearch';
 import { computeKeyedHash } from '../../utils/keyedHash.js';
 import { getOrAssignUserId } from '../userDirectory.js';
 import { getPointPath } from './pointAccess.js';
+import { NO_ATTENDANCE_DAY, transferVisitorVisit } from './visitRecords.js';
 
 // `memberKeys/{key}` maps an account or a member code to `{ memberId }`. It keeps both unique at a
 // point, and finds a member without a query. A key is a keyed hash, so the `accountKey` that an
 // administrator reads says nothing about the account, nor whether there is one.
 
-// Firestore's range filters skip null, so "no end" and "never" are stored as extreme day keys.
+// Firestore's range filters skip null, so "no end" is stored as the highest day key.
 const LAST_DAY = '9999-12-31';
-export const NO_ATTENDANCE_DAY = '';
 
 export function getMemberPath(pointId, memberId) {
   return `${getPointPath(pointId)}/members/${memberId}`;
@@ -39,11 +39,15 @@ export async function getMember(reader, pointId, memberId) {
 }
 
 /** A number binds to a uid when it is entered. While it stays, a later holder inherits nothing. */
-async function resolveAccountKey(context, transaction, { pointId, existingMember, fields }) {
-  if (!fields.phone) return null;
-  if (fields.phone === existingMember?.phone) return existingMember.accountKey;
+async function bindAccount(context, transaction, { pointId, memberId, existingMember, fields }) {
+  if (!fields.phone) return { accountKey: null };
+  if (fields.phone === existingMember?.phone) return { accountKey: existingMember.accountKey };
   const userId = await getOrAssignUserId(context, transaction, fields.phone);
-  return createAccountKey(context, pointId, userId);
+  const member = { ...fields, id: memberId };
+  return {
+    accountKey: createAccountKey(context, pointId, userId),
+    ...(await transferVisitorVisit(context, transaction, { pointId, userId, member })),
+  };
 }
 
 async function replaceKey(transaction, { pointId, memberId }, { oldKey, newKey, errorCode }) {
@@ -61,7 +65,7 @@ async function replaceKey(transaction, { pointId, memberId }, { oldKey, newKey, 
  */
 export async function writeMember(context, transaction, change) {
   const { pointId, memberId, existingMember, fields } = change;
-  const accountKey = await resolveAccountKey(context, transaction, change);
+  const accountFields = await bindAccount(context, transaction, change);
   await replaceKey(transaction, change, {
     oldKey: createCodeKey(context, pointId, existingMember?.memberCode),
     newKey: createCodeKey(context, pointId, fields.memberCode),
@@ -69,7 +73,7 @@ export async function writeMember(context, transaction, change) {
   });
   await replaceKey(transaction, change, {
     oldKey: existingMember?.accountKey ?? null,
-    newKey: accountKey,
+    newKey: accountFields.accountKey,
     errorCode: 'memberPhoneTaken',
   });
 
@@ -82,7 +86,7 @@ export async function writeMember(context, transaction, change) {
     ...existingMember,
     ...fields,
     ...createMemberIndexFields(fields),
-    accountKey,
+    ...accountFields,
   };
   const validThroughDay = member.endDay ?? LAST_DAY;
   transaction.set(getMemberPath(pointId, id), { ...member, validThroughDay });

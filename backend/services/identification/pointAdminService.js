@@ -7,7 +7,8 @@ import { getAdministeredPoint } from './pointAccess.js';
 import { writeLiveCodeSecret } from './pointCodeService.js';
 import { getRoleRequestPath } from './roleRequestService.js';
 
-async function readAdmins(reader, point) {
+/** Returns the administrators of `point` whose accounts are active. */
+export async function readAdmins(reader, point) {
   const users = await reader.getAll(point.adminIds.map((userId) => `users/${userId}`));
   return users
     .filter((user) => user?.status === 'active')

@@ -8,7 +8,7 @@ import { isInside } from './visitRecords.js';
 const REPEAT_WINDOW_MS = 30 * SECOND_MS;
 
 function isRecent({ visit, now }) {
-  return now - visit.createdAt < REPEAT_WINDOW_MS;
+  return !visit.markedById && now - visit.createdAt < REPEAT_WINDOW_MS;
 }
 
 const attendanceRules = {

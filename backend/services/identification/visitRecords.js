@@ -1,9 +1,12 @@
 import { getDayKey } from '@tich/domain/time';
-import { NO_ATTENDANCE_DAY } from './memberRecords.js';
+import { decrementOccupancy } from './occupancyCounter.js';
 import { getPointPath } from './pointAccess.js';
 
 // A visit is a person's state at a point: a copy of their latest check-in that was not refused.
 // Its id is the memberId, so a member's phone and card are one person, or else the uid.
+
+// Firestore's range filters skip null, so "never" is stored as the lowest day key.
+export const NO_ATTENDANCE_DAY = '';
 
 export function getVisitPath(pointId, visitId) {
   return `${getPointPath(pointId)}/visits/${visitId}`;
@@ -25,6 +28,28 @@ export function writeVisit(transaction, { member, visit }, checkIn) {
     const attendanceDay = checkIn.result === 'absent' ? NO_ATTENDANCE_DAY : day;
     if (attendanceDay !== member.attendanceDay) transaction.update(member.path, { attendanceDay });
   }
+}
+
+/**
+ * Gives `member` the visit that `userId` made as a visitor, with its check-in, if it is today's or
+ * still open. Returns the fields of the member that change.
+ */
+export async function transferVisitorVisit({ clock }, transaction, { pointId, userId, member }) {
+  const visit = await transaction.get(getVisitPath(pointId, userId));
+  if (!isInside(visit) && visit?.day !== getDayKey(clock.now())) return {};
+
+  const path = getVisitPath(pointId, member.id);
+  const [point, memberVisit] = await transaction.getAll([getPointPath(pointId), path]);
+  const isLatest = !memberVisit || memberVisit.createdAt <= visit.createdAt;
+  if (isInside(isLatest ? memberVisit : visit)) decrementOccupancy(transaction, point);
+  const { id: memberId, memberCode, fullName } = member;
+  transaction.update(`checkIns/${visit.checkInId}`, { memberId, memberCode, fullName });
+  transaction.delete(visit.path);
+  if (!isLatest) return {};
+
+  const { id: _visitId, ...fields } = visit;
+  transaction.set(path, { ...fields, memberId, memberCode, fullName });
+  return { attendanceDay: visit.day };
 }
 
 /** Drops a removed member's state. One who is still inside stays listed, and can leave. */

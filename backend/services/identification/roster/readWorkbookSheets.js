@@ -17,7 +17,7 @@ function measureUnpackedSize(bytes) {
   return byteCount;
 }
 
-/** The library fills in every empty cell, so one far-away cell would exhaust an unbounded heap. */
+/** Returns the sheets, or null if their extent is too large. The worker bounds the heap. */
 async function readInWorker(bytes) {
   const worker = new Worker(new URL('./workbookWorker.js', import.meta.url), {
     workerData: bytes,
@@ -31,7 +31,9 @@ async function readInWorker(bytes) {
 /** Returns an xlsx file's sheets as `[{ name, rows }]`, with every cell as text. */
 export async function readWorkbookSheets(bytes) {
   try {
-    if (measureUnpackedSize(bytes) <= MAX_UNPACKED_BYTE_COUNT) return await readInWorker(bytes);
+    const sheets =
+      measureUnpackedSize(bytes) <= MAX_UNPACKED_BYTE_COUNT && (await readInWorker(bytes));
+    if (sheets) return sheets;
   } catch (error) {
     if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') {
       throw new AppError('rosterFormatUnsupported', `bytes must be an xlsx file: ${error.name}`);
