@@ -7,9 +7,12 @@ function redactError(error) {
   if (!(error instanceof Error)) return;
   for (const name of Object.getOwnPropertyNames(error)) {
     const value = error[name];
-    if (typeof value === 'string')
-      error[name] = value.replace(LONG_NUMBER_PATTERN, maskAccountNumber);
-    else [value].flat().forEach(redactError);
+    if (typeof value === 'string') {
+      // Unlike an assignment, this does not throw on a read-only property.
+      Reflect.set(error, name, value.replace(LONG_NUMBER_PATTERN, maskAccountNumber));
+    } else {
+      [value].flat().forEach(redactError);
+    }
   }
 }
 

@@ -28,8 +28,6 @@ export const amountSchema = z
 
 export const pinSchema = z.string('invalidPin').regex(/^\d{6}$/, 'invalidPin');
 
-export { phoneSchema } from './phone.js';
-
 /** One line of a user's text, composed (NFC), with white space and control characters collapsed. */
 export function createTextSchema(maxLength) {
   return z
