@@ -32,13 +32,14 @@ function ScannerAction({ icon, label, isActive = false, ...touchableProps }) {
  * Fills its parent with the camera, and calls `onScan(payload)` for a QR code in view or in a chosen
  * photo. `actions`, each `{ icon, label, onPress }`, follow the Photo and Torch buttons.
  */
-export function CodeScanner({ onScan, hint, actions = [], isPaused = false, header, style }) {
+export function CodeScanner({ onScan, hint, actions = [], header, style }) {
   const { t } = useTranslation('payment');
   const { CameraView } = useAdapters().scanner;
   const isFocused = useIsFocused();
   const isAllowed = useCameraPermission().permission?.status === 'granted';
   const { handleBarcode, pickPhoto } = useCodeReading(onScan, isFocused);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  if (isTorchOn && !isFocused) setIsTorchOn(false);
   const [hasMountError, setHasMountError] = useState(false);
 
   return (
@@ -49,7 +50,7 @@ export function CodeScanner({ onScan, hint, actions = [], isPaused = false, head
           facing="back"
           enableTorch={isTorchOn}
           barcodeScannerSettings={BARCODE_SETTINGS}
-          onBarcodeScanned={isPaused ? undefined : handleBarcode}
+          onBarcodeScanned={handleBarcode}
           onMountError={() => setHasMountError(true)}
         />
       )}
@@ -75,12 +76,7 @@ export function CodeScanner({ onScan, hint, actions = [], isPaused = false, head
         </View>
       )}
       <View style={styles.actions}>
-        <ScannerAction
-          icon="image-outline"
-          label={t('scan.photo')}
-          isDisabled={isPaused}
-          onPress={pickPhoto}
-        />
+        <ScannerAction icon="image-outline" label={t('scan.photo')} onPress={pickPhoto} />
         {isAllowed && (
           <ScannerAction
             role="switch"

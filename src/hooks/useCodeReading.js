@@ -1,6 +1,8 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { use, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseQrPayload } from '@tich/domain/qr/parseQrPayload';
+import { PortalElementsContext } from '../context/PortalContext.js';
+import { getBarcodePayload } from '../utils/barcodePayload.js';
 import { useAdapters } from './useAdapters.js';
 import { useToast } from './useToast.js';
 
@@ -11,25 +13,24 @@ export function useCodeReading(onScan, isCameraRunning) {
   const { t } = useTranslation('payment');
   const { scanner } = useAdapters();
   const { showToast } = useToast();
-  const lastReadingRef = useRef(null);
-  useEffect(() => {
-    lastReadingRef.current = null;
-  }, [isCameraRunning]);
+  const isCovered = use(PortalElementsContext).size > 0;
+  const readAtByPayloadRef = useRef(new Map());
+  useEffect(() => readAtByPayloadRef.current.clear(), [isCameraRunning]);
 
   // On the web, the camera keeps calling the handler that it was first given.
   const onScanRef = useRef(onScan);
   useEffect(() => {
-    onScanRef.current = onScan;
+    // A code must not open a screen underneath a sheet.
+    onScanRef.current = isCovered ? null : onScan;
   });
 
-  // The camera reports a code in every frame for as long as it stays in view.
-  const handleBarcode = useCallback(({ data: payload }) => {
-    const lastReading = lastReadingRef.current;
-    const timeMs = Date.now();
-    if (lastReading?.payload === payload && timeMs - lastReading.timeMs < REPEAT_INTERVAL_MS)
-      return;
-    lastReadingRef.current = { payload, timeMs };
-    onScanRef.current(payload);
+  // The camera reports each code in every frame for as long as it stays in view.
+  const handleBarcode = useCallback((barcode) => {
+    const payload = getBarcodePayload(barcode);
+    const readAtByPayload = readAtByPayloadRef.current;
+    if (Date.now() - (readAtByPayload.get(payload) ?? 0) < REPEAT_INTERVAL_MS) return;
+    readAtByPayload.set(payload, Date.now());
+    onScanRef.current?.(payload);
   }, []);
 
   async function pickPhoto() {
@@ -38,7 +39,7 @@ export function useCodeReading(onScan, isCameraRunning) {
     // A bill often carries a web link's code beside the one to pay.
     const payload =
       payloads.find((text) => parseQrPayload(text).type !== 'unsupported') ?? payloads[0];
-    if (payload) onScanRef.current(payload);
+    if (payload) onScanRef.current?.(payload);
     else showToast(t('scan.noCodeInPhoto'), { tone: 'warning' });
   }
 
