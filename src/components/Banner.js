@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, tones } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -13,16 +13,11 @@ const ICON_BY_TONE = {
 
 export function Banner({ message, tone = 'primary', icon, action }) {
   const { foreground: color, background } = tones[tone];
-  // iOS has no live regions.
-  useEffect(() => {
-    if (tone === 'error' && Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(message);
-  }, [tone, message]);
+  useAnnouncement(tone in ICON_BY_TONE && message);
 
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: background }]}
     >
       <Icon

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme.js';
 import { useAnimatedProgress } from '../hooks/useAnimatedProgress.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 import { Backdrop } from './Backdrop.js';
 import { Button } from './Button.js';
@@ -10,6 +11,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructiv
   const { t } = useTranslation();
   const progress = useAnimatedProgress({ durationMs: 150 });
   const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.94, 1] });
+  useAnnouncement(title);
   return (
     <Backdrop opacity={progress} onClose={() => onAnswer(false)} style={styles.backdrop}>
       <Animated.View

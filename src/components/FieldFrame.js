@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 
 /** A field's label above it, and its error or hint below. */
 export function FieldFrame({ label, error, hint, align, style, children }) {
+  useAnnouncement(error);
   return (
     <View style={[styles.frame, style]}>
       {Boolean(label) && (
@@ -12,7 +14,7 @@ export function FieldFrame({ label, error, hint, align, style, children }) {
       )}
       {children}
       {Boolean(error) && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="error" align={align}>
+        <AppText role="alert" variant="caption" color="error" align={align}>
           {error}
         </AppText>
       )}

@@ -6,7 +6,10 @@ import { AppText } from './AppText.js';
 // The mean advance of Montserrat Bold over a grouped number, rounded up, in em.
 const CHARACTER_WIDTH_EM = 0.62;
 
-/** A large figure that shrinks to stay on one line. */
+/**
+ * A large figure that shrinks to stay on one line. `adjustsFontSizeToFit` cannot do this: it leaves
+ * `lineHeight` unscaled, so iOS falls to 4 points when rounding makes the frame shorter than a line.
+ */
 export function FittedText({ variant = 'amount', align = 'center', children, ...textProps }) {
   const [width, setWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
@@ -19,7 +22,6 @@ export function FittedText({ variant = 'amount', align = 'center', children, ...
         variant={variant}
         align={align}
         numberOfLines={1}
-        adjustsFontSizeToFit
         style={{ fontSize }}
         {...textProps}
       >

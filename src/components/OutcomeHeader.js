@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { AppText } from './AppText.js';
 import { FittedText } from './FittedText.js';
@@ -15,6 +16,7 @@ const BADGE_BY_STATUS = {
 export function OutcomeHeader({ status, title, amount, name, detail }) {
   const { formatMoney } = useFormat();
   const badge = BADGE_BY_STATUS[status];
+  useAnnouncement(title);
   return (
     <View style={styles.header}>
       <IconBadge {...badge} size={88} />

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -27,6 +28,7 @@ export function PinPad({ onComplete, error, isBusy = false }) {
   // A ref, so that two presses within one render both count.
   const pinRef = useRef('');
   const [digitCount, setDigitCount] = useState(0);
+  useAnnouncement(!isBusy && error);
 
   const updatePin = (pin) => {
     pinRef.current = pin.length === PIN_LENGTH ? '' : pin;
@@ -50,7 +52,7 @@ export function PinPad({ onComplete, error, isBusy = false }) {
       <View style={styles.status}>
         {isBusy && <ActivityIndicator aria-label={t('states.loading')} color={colors.primary} />}
         {!isBusy && Boolean(error) && (
-          <AppText role="alert" aria-live="polite" variant="label" color="error" align="center">
+          <AppText role="alert" variant="label" color="error" align="center">
             {error}
           </AppText>
         )}

@@ -1,8 +1,9 @@
-import { useContext, useEffect, useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../constants/theme.js';
 import { RequestPromptContext } from '../context/RequestPromptContext.js';
+import { useBackButton } from '../hooks/useBackButton.js';
 import { useErrorText } from '../hooks/useErrorText.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { AppText } from './AppText.js';
@@ -13,11 +14,7 @@ import { Sheet } from './Sheet.js';
 
 /** Keeps the user on the screen that is waiting for the answer. */
 function InputBlocker() {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
-  }, []);
+  useBackButton();
   return <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 

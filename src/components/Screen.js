@@ -3,10 +3,12 @@ import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, columnStyle, radii, shadows, sizes, spacing } from '../constants/theme.js';
 import { ContentInsetContext } from '../context/ContentInsetContext.js';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll.js';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
@@ -37,23 +39,28 @@ export function Screen({
   footer,
   isScrollable = true,
   backdrop,
-  scrollRef,
   children,
 }) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isInTab = use(BottomTabBarHeightContext) !== undefined && !backdrop;
   const leadingAction = useLeadingAction({ leading, onBack, isInTab });
-  const bottomInset = Math.max(insets.bottom, spacing.lg) + (isInTab ? TAB_BAR_INSET : 0);
+  const keyboardHeight = useKeyboardHeight();
+  const scrollRef = useFocusedInputScroll();
+  const barInset = Math.max(insets.bottom, spacing.lg) + (isInTab ? TAB_BAR_INSET : 0);
+  const bottomInset = keyboardHeight > 0 ? spacing.md : barInset;
   const contentInset = footer ? spacing.md : bottomInset;
   const contentStyle = [styles.content, { paddingBottom: contentInset }];
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
       style={[
         styles.fill,
-        { paddingTop: insets.top, backgroundColor: colors[backdrop ?? 'surface'] },
+        {
+          paddingTop: insets.top,
+          paddingBottom: keyboardHeight,
+          backgroundColor: colors[backdrop ?? 'surface'],
+        },
       ]}
     >
       {isFocused && <StatusBar style={backdrop ? 'light' : 'dark'} />}
@@ -80,7 +87,7 @@ export function Screen({
         </ContentInsetContext>
         {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

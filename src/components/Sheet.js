@@ -3,6 +3,7 @@ import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, columnStyle, radii, sizes, spacing } from '../constants/theme.js';
 import { useAnimatedProgress } from '../hooks/useAnimatedProgress.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 import { Backdrop } from './Backdrop.js';
 import { IconButton } from './IconButton.js';
@@ -14,6 +15,7 @@ function SheetPanel({ title, onClose, footer, children }) {
   const progress = useAnimatedProgress({ durationMs: 200 });
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [160, 0] });
   const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  useAnnouncement(title);
 
   return (
     <Backdrop

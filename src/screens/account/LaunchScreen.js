@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
@@ -13,6 +14,7 @@ export function LaunchScreen({ query }) {
   const error = query?.isPaused ? 'noConnection' : query?.error;
   return (
     <View style={styles.screen}>
+      <StatusBar style="light" />
       <Logo size={88} />
       {error ? (
         <>

@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { requestCodeSchema } from '@tich/domain/schemas/account';
 import { AppText } from '../../components/AppText.js';
@@ -13,6 +13,7 @@ import { Button } from '../../components/Button.js';
 import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { FormField } from '../../components/FormField.js';
 import { colors, columnStyle, radii, spacing } from '../../constants/theme.js';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight.js';
 import { useCodeRequest } from '../../hooks/useSignIn.js';
 import { SignInHero } from './SignInHero.js';
 
@@ -21,6 +22,7 @@ const resolver = zodResolver(requestCodeSchema.pick({ phone: true }));
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation('account');
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   const isFocused = useIsFocused();
   const scrollRef = useRef(null);
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { phone: '' } });
@@ -32,7 +34,7 @@ export function SignInScreen({ navigation, route }) {
   const revealField = () => scrollRef.current?.scrollToEnd({ animated: false });
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <ScrollView
         ref={scrollRef}
@@ -63,10 +65,15 @@ export function SignInScreen({ navigation, route }) {
           </View>
         </View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      <View
+        style={[
+          styles.footer,
+          { paddingBottom: Math.max(insets.bottom, keyboardHeight + spacing.lg) },
+        ]}
+      >
         <Button label={t('signIn.submit')} isLoading={codeRequest.isPending} onPress={sendCode} />
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 
 const APPEARANCE_BY_CODE = {
@@ -20,6 +21,8 @@ export function CardFailure({ error, retry, nextAction }) {
   const { t } = useTranslation('card');
   const { nfc } = useAdapters();
   const getErrorText = useErrorText();
+  const message = getErrorText(error);
+  useAnnouncement(message);
   const retryAction = { label: t('actions.retry'), onPress: retry };
   const actionByCode = {
     nfcUnsupported: false,
@@ -29,7 +32,7 @@ export function CardFailure({ error, retry, nextAction }) {
     <EmptyState
       {...(APPEARANCE_BY_CODE[error.code] ?? DEFAULT_APPEARANCE)}
       title={t([`failureTitles.${error.code}`, 'failureTitles.other'])}
-      message={getErrorText(error)}
+      message={message}
       action={nextAction ?? actionByCode[error.code] ?? retryAction}
     >
       {nextAction && <Button variant="text" {...retryAction} />}

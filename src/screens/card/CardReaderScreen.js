@@ -6,6 +6,7 @@ import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { QueryScreen } from '../../components/QueryScreen.js';
 import { ScannerScreen } from '../../components/ScannerScreen.js';
 import { Screen } from '../../components/Screen.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { useCardReader } from '../../hooks/useCardReader.js';
 import { useIdentificationPoint } from '../../hooks/useIdentificationPoints.js';
 import { usePreference } from '../../hooks/usePreference.js';
@@ -51,6 +52,7 @@ function CardReader({ point, isLeaving, onLeave }) {
   const { isMuted, soundAction } = useSoundAction();
   const [choices, setChoices] = useState({ direction: null, serviceLevel: null });
   const [isScanning, setIsScanning] = useState(false);
+  useBackButton(() => setIsScanning(false), isScanning);
   const biometricProof = useBiometricProof();
   const isEnabled = !isLeaving && !isScanning;
   const reader = useCardReader(point, { biometricProof, choices, isMuted, isEnabled });

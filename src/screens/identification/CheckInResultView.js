@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon.js';
 import { Screen } from '../../components/Screen.js';
 import { colors, radii, spacing } from '../../constants/theme.js';
 import { useAnimatedProgress } from '../../hooks/useAnimatedProgress.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useCurrentTime } from '../../hooks/useCurrentTime.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -95,6 +96,10 @@ export function CheckInResultView({ answer, title, actions, footer, onClose }) {
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const checkIn = answer.result?.checkIn;
   const isAdmitted = answer.state === 'succeeded';
+  const outcomeText = t(isAdmitted ? 'outcomes.admitted' : 'outcomes.refused');
+  const fullName = checkIn?.fullName ?? answer.refusal?.fullName;
+  const note = isAdmitted ? getAdmissionNote(checkIn, t) : getErrorText(answer.refusal);
+  useAnnouncement([outcomeText, fullName, note].filter(Boolean).join('. '));
 
   return (
     <Screen
@@ -107,14 +112,12 @@ export function CheckInResultView({ answer, title, actions, footer, onClose }) {
     >
       <View style={[styles.content, isCompact && styles.compactContent]}>
         <ResultBadge isAdmitted={isAdmitted} size={isCompact ? 64 : 140} />
-        <View role="alert" aria-live="assertive" style={styles.texts}>
+        <View role="alert" style={styles.texts}>
           <FittedText role="heading" aria-level={2} variant="display" color="onDark">
-            {t(isAdmitted ? 'outcomes.admitted' : 'outcomes.refused')}
+            {outcomeText}
           </FittedText>
-          <ResultText variant="title">{checkIn?.fullName ?? answer.refusal?.fullName}</ResultText>
-          <ResultText variant={isCompact ? 'section' : 'header'}>
-            {isAdmitted ? getAdmissionNote(checkIn, t) : getErrorText(answer.refusal)}
-          </ResultText>
+          <ResultText variant="title">{fullName}</ResultText>
+          <ResultText variant={isCompact ? 'section' : 'header'}>{note}</ResultText>
           {checkIn && <ResultDetails checkIn={checkIn} />}
         </View>
         {checkIn?.queueNumber > 0 && <QueueTicket queueNumber={checkIn.queueNumber} />}
