@@ -4,18 +4,28 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-export function Chip({ label, icon, isSelected, hasMenu = false, onPress, ...touchableProps }) {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  hasMenu = false,
+  isStretched = false,
+  onPress,
+  ...touchableProps
+}) {
   const color = isSelected ? 'onDark' : 'primary';
   // Browsers announce a toggle button from aria-pressed, and phones from accessibilityState.
   const toggleProps = { 'aria-pressed': isSelected, accessibilityState: { selected: isSelected } };
   return (
     <Touchable
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
       {...(!hasMenu && toggleProps)}
       {...touchableProps}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selected]}
+      >
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -45,6 +55,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  stretchedTarget: { flexGrow: 1, maxWidth: '45%' },
+  stretchedChip: { paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1, fontSize: 12 },
 });

@@ -29,6 +29,7 @@ function requireConnection() {
  * - `summary`: the text of the biometric prompt and the PIN sheet.
  * - `requiresPin`: skips the biometric prompt.
  * - `keepsQueries`: the answer invalidates no query.
+ * - `isNewRequest`: the failed proofs of an earlier, dismissed `submit` do not count against this one.
  * - `createProof({ action, clientRequestId, params, refusal })` replaces both. It resolves to an
  *   `authProof`, or to null to cancel, and runs again with the `refusal` of a failed proof.
  */
@@ -69,6 +70,7 @@ export function useAuthorizedRequest(action) {
     isSubmittingRef.current = true;
     setIsSubmitting(true);
     Keyboard.dismiss();
+    if (options.isNewRequest) requestRef.current = createRequest(randomUUID());
     try {
       const answer = await sendRequest(requestRef.current, params, options);
       if (answer.state !== 'cancelled' && !options.keepsQueries) {

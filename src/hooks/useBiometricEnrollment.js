@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENROLLMENT_CAPTURE_COUNTS } from '@tich/domain/biometrics';
 import { useAdapters } from './useAdapters.js';
@@ -11,17 +11,17 @@ import { callFunction } from '../services/functionsService.js';
 function useTemplateWrite({ onSuccess, onError }) {
   const cardTap = useCardTap();
   const finish = useCallableMutation('finishTemplateWrite', { onSuccess, onError });
-  const receiptRef = useRef(null);
 
   async function writeTemplate(enrollment) {
-    if (finish.error?.code !== 'noConnection') {
-      receiptRef.current = await cardTap.writeCard((challenge) =>
-        callFunction('startTemplateWrite', { ...enrollment, ...challenge }),
-      );
-    }
-    if (receiptRef.current) {
-      finish.mutate({ ...receiptRef.current, templateRef: enrollment.templateRef });
-    }
+    const { templateRef } = enrollment;
+    const isWritten =
+      finish.error?.code === 'noConnection' && finish.variables.templateRef === templateRef;
+    const receipt = isWritten
+      ? finish.variables
+      : await cardTap.writeCard((challenge) =>
+          callFunction('startTemplateWrite', { ...enrollment, ...challenge }),
+        );
+    if (receipt) finish.mutate({ ...receipt, templateRef });
   }
 
   return { cardTap, writeTemplate, isFinishing: finish.isPending };

@@ -56,7 +56,10 @@ export function useCardReader(point, { biometricProof, choices, isEnabled, isMut
 
   async function checkIn(createProof) {
     // The point's own queries follow its check-ins. All of them at each card would delay the next.
-    const answer = await submit({ pointId, ...choices }, { createProof, keepsQueries: true });
+    const answer = await submit(
+      { pointId, ...choices },
+      { createProof, keepsQueries: true, isNewRequest: true },
+    );
     if (answer.state !== 'cancelled') showAnswer(answer);
   }
 
@@ -81,6 +84,7 @@ export function useCardReader(point, { biometricProof, choices, isEnabled, isMut
   return {
     ...useCardSequence({ isEnabled, exchange: checkInByTap, onError: showError }),
     outcome,
+    clearOutcome,
     checkInByCode: (payload) => checkInByCode(payload).catch(showError),
   };
 }

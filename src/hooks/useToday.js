@@ -42,6 +42,10 @@ export function useTodayArrivals(pointId) {
 /** Pages through one of the day's lists. `absent` lists members, and the others check-ins. */
 export function useTodayList(pointId, listName, day) {
   const [definition, values] = QUERY_FACTORY_BY_LIST[listName](day);
-  const query = usePagedQuery(definition, { pointId, ...values }, { pageSize: 50 });
+  const query = usePagedQuery(
+    definition,
+    { pointId, ...values },
+    { ...TODAY_OPTIONS, pageSize: 50 },
+  );
   return useRefreshOnCheckIn(pointId, query);
 }

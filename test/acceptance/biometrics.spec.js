@@ -110,6 +110,28 @@ test('enrolment gives advice, needs matching photos and survives a pulled card',
   await expect(getRow(page, 'Face')).toContainText('On card');
 });
 
+test('new photos after a lost connection are written to the card again', async ({
+  backend,
+  openApp,
+}) => {
+  const { holder, card } = await createCardHolder(backend);
+  const page = await openApp(holder);
+  page.allowProblem(/ERR_FAILED/);
+  await openProfileLink(page, 'Card & biometrics');
+  await getButton(page, 'Add face').click();
+  await giveConsent(page);
+  await page.route('**/finishTemplateWrite', (route) => route.abort());
+  await takeEnrollmentPhotos(page, 'face');
+  await touchWhenAsked(page, 'Save to card', card);
+  await expect(page.getByRole('alert')).toContainText(/connection/i);
+
+  await page.unroute('**/finishTemplateWrite');
+  await getButton(page, 'Start over').click();
+  await takeEnrollmentPhotos(page, 'face');
+  await touchWhenAsked(page, 'Save to card', card);
+  await expect(getRow(page, 'Face')).toContainText('On card');
+});
+
 test('templates are removed from the server and, with or without a touch, from the card', async ({
   backend,
   openApp,

@@ -153,9 +153,19 @@ test('the list of absent members continues past its first page', async ({ backen
   await openPoint(page, point.name);
   await getButton(page, 'Absent').click();
 
+  await getRow(page, /TV\d+/).first().hover();
   await expect(async () => {
-    // After a wheel event, headless Chromium can withhold the idle callbacks that draw more rows.
-    await getRow(page, /TV\d+/).last().scrollIntoViewIfNeeded();
+    await page.mouse.wheel(0, 2000);
     await expect(getRow(page, 'Lương Hải Yến')).toBeVisible({ timeout: 500 });
   }).toPass({ timeout: 20_000 });
+});
+
+test('every tab and list of a point is in view on a narrow phone', async ({ backend, openApp }) => {
+  const point = await createIdentificationClient(backend).createPoint();
+  const page = await openApp(point.admin);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openPoint(page, point.name);
+  for (const name of ['QR code', 'Refused']) {
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
+  }
 });

@@ -15,6 +15,7 @@ export const cardErrorCodes = {
   cardNotAuthentic: 'permission-denied',
   cardKeyRetired: 'failed-precondition',
   tapExpired: 'failed-precondition',
+  cardTouchRequired: 'failed-precondition',
   cardBlocked: 'failed-precondition',
   cardNotLinked: 'failed-precondition',
   cardNotOwned: 'permission-denied',

@@ -1,6 +1,7 @@
 import { AppError } from '@tich/domain/errors';
 import { extractCapture, loadModality } from '../../biometrics/modalities.js';
 import { getAuthLockPath, runGuardedAttempt } from '../attemptGuard.js';
+import { runWithRefusalLog } from '../card/readerRefusals.js';
 import { enforceRateLimit } from '../rateLimitService.js';
 import { claimCaptures, computeCaptureId } from './captureReplay.js';
 import { openCardTemplate } from './cardTemplateRecords.js';
@@ -42,8 +43,10 @@ function requireCurrentModel(modality, { format, modelVersion }) {
 /**
  * Throws unless the capture in `request.authProof` matches `template`. `cardRecord` is the file
  * that a card template was read from. Only `biometricMismatch` counts against `lockSubjectId`.
+ * `card`, if one was presented, names the person in a reader's log.
  */
-export async function matchCapture(context, request, { template, cardRecord, lockSubjectId }) {
+export async function matchCapture(context, request, subject) {
+  const { template, card, cardRecord, lockSubjectId } = subject;
   await enforceRateLimit(context, 'biometricMatch', context.user.id);
   const [modality, reference] = await Promise.all([
     loadModality(template.modality),
@@ -56,10 +59,12 @@ export async function matchCapture(context, request, { template, cardRecord, loc
   await context.store.runTransaction((transaction) =>
     claimCaptures(context, transaction, request, [captureId]),
   );
-  await runGuardedAttempt(context, {
-    lockPath: getAuthLockPath(lockSubjectId, 'biometric'),
-    guessDigest: captureId,
-    checkGuess: () => modality.compareFeatures(reference.bytes, features) >= modality.threshold,
-    failureCode: 'biometricMismatch',
-  });
+  await runWithRefusalLog(context, context.store, { ...request, card }, () =>
+    runGuardedAttempt(context, {
+      lockPath: getAuthLockPath(lockSubjectId, 'biometric'),
+      guessDigest: captureId,
+      checkGuess: () => modality.compareFeatures(reference.bytes, features) >= modality.threshold,
+      failureCode: 'biometricMismatch',
+    }),
+  );
 }

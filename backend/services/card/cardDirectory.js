@@ -63,8 +63,8 @@ export async function requireCardManager(context, reader, card) {
   return requireCardOwner(context, card);
 }
 
-/** Returns the active card on which `payload` is printed. The code authorises nothing. */
-export async function getCardByPrintedCode(reader, payload) {
+/** Returns the card on which `payload` is printed, in any status, or null. */
+export async function findCardByPrintedCode(reader, payload) {
   const code = parseQrPayload(payload);
   if (code.type !== 'card') {
     throw new AppError('unsupportedCode', `payload must be a card's code, received ${code.type}`);
@@ -72,7 +72,12 @@ export async function getCardByPrintedCode(reader, payload) {
   const { data: cardId } = cardIdSchema.safeParse(extractCardId(code.token));
   const card = cardId ? await reader.get(getCardPath(cardId)) : null;
   const isPrintedOnCard = card && parseQrPayload(card.printedQr).token === code.token;
-  return requireCardStatus(isPrintedOnCard ? card : null, 'active');
+  return isPrintedOnCard ? card : null;
+}
+
+/** Returns the active card on which `payload` is printed. The code authorises nothing. */
+export async function getCardByPrintedCode(reader, payload) {
+  return requireCardStatus(await findCardByPrintedCode(reader, payload), 'active');
 }
 
 /** Returns what the caller may know of `card`. Only its holder learns its wallet. */

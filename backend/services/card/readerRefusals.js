@@ -4,7 +4,7 @@ import { recordRefusedCheckIn } from '../identification/checkInLog.js';
 import { identifyPerson } from '../identification/personLookup.js';
 import { getAdministeredPoint } from '../identification/pointAccess.js';
 
-async function recordRefusal(context, access, { pointId, card, reason }) {
+async function recordRefusal(context, access, { pointId, card, reason, authMethod }) {
   const point = await getAdministeredPoint(context, access, pointId);
   // The UID is unproven, so it reveals no name beyond the point's own members.
   const { member } = card
@@ -14,7 +14,7 @@ async function recordRefusal(context, access, { pointId, card, reason }) {
   await recordRefusedCheckIn(context, access, {
     point,
     reason,
-    authMethod: 'cardTap',
+    authMethod,
     fullName,
     memberId: member?.id,
     memberCode: member?.memberCode,
@@ -23,15 +23,22 @@ async function recordRefusal(context, access, { pointId, card, reason }) {
   return { fullName };
 }
 
+/** A failed match refuses the person only when it is their last attempt. */
+function isFinalRefusal({ code, details }) {
+  if (code === 'biometricMismatch') return details.remainingAttemptCount === 0;
+  return code === 'methodLocked' || CARD_REFUSAL_CODES.includes(code);
+}
+
 /**
- * Returns the value of `checkCard()`. If that refuses the card at a point's reader, the refusal
- * goes in the point's statement first. `access` is the store or a transaction.
+ * Returns the value of `checkCard()`. If that refuses the card or its bearer at a point's reader,
+ * the refusal goes in the point's statement first. `access` is the store or a transaction.
  */
-export async function runWithRefusalLog(context, access, { scope, card }, checkCard) {
+export async function runWithRefusalLog(context, access, attempt, checkCard) {
+  const { scope, card, authMethod = 'cardTap' } = attempt;
   const { value, error } = await captureRefusal(checkCard);
   if (!error) return value;
-  if (scope.purpose === 'reader' && CARD_REFUSAL_CODES.includes(error.code)) {
-    const refusal = { pointId: scope.targetId, card, reason: error.code };
+  if (scope.purpose === 'reader' && isFinalRefusal(error)) {
+    const refusal = { pointId: scope.targetId, card, authMethod, reason: error.code };
     Object.assign(error.details, await recordRefusal(context, access, refusal));
   }
   throw error;

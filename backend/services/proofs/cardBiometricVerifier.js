@@ -18,6 +18,7 @@ export const cardBiometricVerifier = {
     const { card } = await inspectTap(context, context.store, tap, request.scope);
     await matchCapture(context, request, {
       template: await requireTemplate(context.store, [card.id, card.ownerId], modality),
+      card,
       cardRecord: Buffer.from(tap.files[modality] ?? '', 'hex'),
       lockSubjectId: card.id,
     });

@@ -21,9 +21,9 @@ export const serverBiometricVerifier = {
   failureCodes: ['biometricMismatch', 'captureReused'],
 
   async prepare(context, request) {
-    const { userId } = await identifyPerson(context, context.store, request);
+    const { userId, card } = await identifyPerson(context, context.store, request);
     const template = await requireTemplate(context.store, [userId], request.authProof.modality);
-    await matchCapture(context, request, { template, lockSubjectId: userId });
+    await matchCapture(context, request, { template, card, lockSubjectId: userId });
   },
 
   verify: identifyPerson,

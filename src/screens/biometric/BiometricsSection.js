@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner.js';
 import { useBiometricTemplates, useMemberTemplates } from '../../hooks/useBiometricTemplates.js';
 import { TemplateList } from './TemplateList.js';
 
@@ -12,6 +14,8 @@ export function BiometricsSection({ cards }) {
 
 /** The biometrics on a member's identity-only `card`, for the point's administrator. */
 export function MemberBiometricsSection({ card, memberName }) {
+  const { t } = useTranslation('biometric');
   const query = useMemberTemplates(card.id);
+  if (query.error?.code === 'cardNotOwned') return <Banner message={t('section.sharedCard')} />;
   return <TemplateList query={query} cards={listWritableCards([card])} memberName={memberName} />;
 }

@@ -38,7 +38,7 @@ function QueueHead({ queue }) {
   );
 }
 
-function MemberRow({ member, isCurrent, onSelect }) {
+function MemberRow({ member, isCurrent, onPress }) {
   const { t } = useTranslation('card');
   const { fullName, memberCode, card } = member;
   const cardText = card ? t('name', { last4: card.last4 }) : t('assign.noCard');
@@ -52,14 +52,15 @@ function MemberRow({ member, isCurrent, onSelect }) {
         (isCurrent && <StatusPill tone="accent" label={t('assign.next')} />) ||
         (card?.status === 'blocked' && <StatusPill tone="error" label={t('status.blocked')} />)
       }
-      onPress={card ? undefined : () => onSelect(member)}
+      onPress={onPress}
     />
   );
 }
 
 export function AssignCardsScreen({ navigation, route }) {
   const { t } = useTranslation('card');
-  const queue = useAssignmentQueue(route.params.pointId);
+  const { pointId } = route.params;
+  const queue = useAssignmentQueue(pointId);
   const { members, currentMember, outcome } = queue;
 
   const footer = (
@@ -101,7 +102,11 @@ export function AssignCardsScreen({ navigation, route }) {
           <MemberRow
             member={member}
             isCurrent={member === currentMember}
-            onSelect={queue.selectMember}
+            onPress={() =>
+              member.card
+                ? navigation.navigate('Member', { pointId, memberId: member.id })
+                : queue.selectMember(member)
+            }
           />
         )}
       />

@@ -56,7 +56,14 @@ function CardReader({ point, isLeaving, onLeave }) {
   const biometricProof = useBiometricProof();
   const isEnabled = !isLeaving && !isScanning;
   const reader = useCardReader(point, { biometricProof, choices, isMuted, isEnabled });
-  const status = <ReaderStatus point={point} summary={useTodaySummary(point.id).data} />;
+  const { data: summary } = useTodaySummary(point.id);
+  const status = (
+    <ReaderStatus
+      point={point}
+      summary={summary}
+      onPress={reader.outcome?.answer && reader.clearOutcome}
+    />
+  );
   const frameProps = {
     title: point.name,
     actions: [soundAction],

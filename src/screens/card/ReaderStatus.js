@@ -3,7 +3,7 @@ import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 
 /** Says that the reader is ready, with today's count from `summary` once it has loaded. */
-export function ReaderStatus({ point, summary }) {
+export function ReaderStatus({ point, summary, onPress }) {
   const { t } = useTranslation('card');
   const counts = summary && {
     ...summary,
@@ -16,6 +16,7 @@ export function ReaderStatus({ point, summary }) {
         tone="success"
         title={t('reader.ready')}
         subtitle={counts && t(`reader.counts.${point.purpose}`, counts)}
+        onPress={onPress}
       />
     </Card>
   );

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { useCardAssignment } from '../../hooks/useCardAssignment.js';
 import { useCardSequence } from '../../hooks/useCardSequence.js';
 import { useMembers } from '../../hooks/useMembers.js';
@@ -13,6 +14,13 @@ export function useAssignmentQueue(pointId) {
   const [outcome, setOutcome] = useState(null);
   // The next card may come before the list has been read again.
   const [newCardByMemberId, setNewCardByMemberId] = useState({});
+  // A member's own screen may have taken their card back.
+  useFocusEffect(
+    useCallback(() => {
+      setNewCardByMemberId({});
+      setOutcome(null);
+    }, []),
+  );
 
   const members = (membersQuery.data ?? []).map((member) => ({
     ...member,

@@ -84,9 +84,11 @@ function ResultDetails({ checkIn }) {
 }
 
 function getAdmissionNote({ isRepeat, direction, durationMs }, t) {
-  if (direction === 'out') return t('result.out', { stay: getStayText(durationMs, t) });
-  if (direction === 'in') return t('result.in');
-  return isRepeat && t('result.repeat');
+  return joinDetails(
+    direction === 'in' && t('result.in'),
+    direction === 'out' && t('result.out', { stay: getStayText(durationMs, t) }),
+    isRepeat && t('result.repeat'),
+  );
 }
 
 /** The whole screen for an `answer` of `checkIn`, made to be read at arm's length. */

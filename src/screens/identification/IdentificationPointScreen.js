@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
-import { Chip } from '../../components/Chip.js';
-import { ChipRow } from '../../components/ChipRow.js';
 import { Screen } from '../../components/Screen.js';
 import { spacing } from '../../constants/theme.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useToast } from '../../hooks/useToast.js';
+import { ChipTabs } from './ChipTabs.js';
 import { CodeTab } from './CodeTab.js';
 import { MembersTab } from './MembersTab.js';
 import { StatementTab } from './StatementTab.js';
@@ -66,16 +65,13 @@ export function IdentificationPointScreen({ navigation, route, point }) {
 
   return (
     <Screen title={point.name} actions={actions} footer={footer} isScrollable={false}>
-      <ChipRow style={styles.tabs}>
-        {Object.keys(COMPONENT_BY_TAB).map((tab) => (
-          <Chip
-            key={tab}
-            label={t(`point.tabs.${tab}`)}
-            isSelected={tab === activeTab}
-            onPress={() => setActiveTab(tab)}
-          />
-        ))}
-      </ChipRow>
+      <ChipTabs
+        names={Object.keys(COMPONENT_BY_TAB)}
+        getLabel={(tab) => t(`point.tabs.${tab}`)}
+        value={activeTab}
+        onChange={setActiveTab}
+        style={styles.tabs}
+      />
       {point.status === 'archived' && <ArchivedBanner pointId={point.id} />}
       <Tab point={point} onTabChange={setActiveTab} />
     </Screen>

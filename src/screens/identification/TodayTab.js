@@ -1,14 +1,13 @@
 import { getDayKey } from '@tich/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../components/Chip.js';
-import { ChipRow } from '../../components/ChipRow.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useTodayList, useTodaySummary } from '../../hooks/useToday.js';
 import { AttendanceSheet } from './AttendanceSheet.js';
 import { PURPOSE_ICONS } from './checkInAppearance.js';
 import { CheckInList } from './CheckInList.js';
 import { CheckInRow } from './CheckInRow.js';
+import { ChipTabs } from './ChipTabs.js';
 import { MemberRow } from './MemberRow.js';
 import { OccupantRow } from './OccupantRow.js';
 import { TodaySummary } from './TodaySummary.js';
@@ -53,16 +52,12 @@ export function TodayTab({ point, onTabChange }) {
   const header = (
     <>
       <TodaySummary point={point} query={summaryQuery} />
-      <ChipRow>
-        {listNames.map((name) => (
-          <Chip
-            key={name}
-            label={t(`today.lists.${name}`)}
-            isSelected={name === listName}
-            onPress={() => setChosenList(name)}
-          />
-        ))}
-      </ChipRow>
+      <ChipTabs
+        names={listNames}
+        getLabel={(name) => t(`today.lists.${name}`)}
+        value={listName}
+        onChange={setChosenList}
+      />
     </>
   );
   const showCodeAction = {

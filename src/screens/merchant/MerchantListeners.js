@@ -1,4 +1,5 @@
 import { useWallets } from '../../hooks/useWallets.js';
+import { useReaderPointId } from '../card/useReaderLock.js';
 import { PaymentAnnouncer } from './PaymentAnnouncer.js';
 import { PaymentRequestListener } from './PaymentRequestListener.js';
 
@@ -6,6 +7,9 @@ import { PaymentRequestListener } from './PaymentRequestListener.js';
 export function MerchantListeners() {
   const wallets = useWallets().data ?? [];
   const businessWallet = wallets.find(({ kind }) => kind === 'business');
+  const [readerPointId] = useReaderPointId();
+  // A phone in reader mode faces other people.
+  if (readerPointId) return null;
   return (
     <>
       {businessWallet && <PaymentAnnouncer wallet={businessWallet} />}
