@@ -4,6 +4,8 @@ import { useLiveDocument } from './useLiveDocument.js';
 
 const POLL_INTERVAL_MS = 2_000;
 
+const getPollMs = (transaction) => transaction?.status === 'pending' && POLL_INTERVAL_MS;
+
 function findListedTransaction(queryClient, transactionId) {
   return queryClient
     .getQueryCache()
@@ -26,6 +28,15 @@ export function useTransaction(transactionId) {
   return useLiveDocument(`transactions/${transactionId}`, {
     initialData: listed?.transaction,
     initialDataUpdatedAt: listed?.dataUpdatedAt,
-    pollMs: ({ state }) => state.data?.status === 'pending' && POLL_INTERVAL_MS,
+    pollMs: ({ state }) => getPollMs(state.data),
   });
+}
+
+/** Returns `transaction`, and follows it to its final status if it is pending. */
+export function useSettlingTransaction(transaction) {
+  const path = transaction.status === 'pending' ? `transactions/${transaction.id}` : null;
+  const { data } = useLiveDocument(path, {
+    pollMs: ({ state }) => getPollMs(state.data ?? transaction),
+  });
+  return data ?? transaction;
 }

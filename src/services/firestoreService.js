@@ -70,14 +70,6 @@ export async function getPage(definition, values, { limit, cursor }) {
   };
 }
 
-/** Resolves to `count`, and the sum of each field in `definition.sum` under that field's name. */
-export async function aggregate(definition, values) {
-  const query = buildQuery(liteSdk, getFirebase().firestoreLite, planQuery(definition, values));
-  const sums = (definition.sum ?? []).map((field) => [field, liteSdk.sum(field)]);
-  const fields = { count: liteSdk.count(), ...Object.fromEntries(sums) };
-  return (await runRemoteCall(() => liteSdk.getAggregate(query, fields))).data();
-}
-
 export function updateDocument(path, fields) {
   const reference = liteSdk.doc(getFirebase().firestoreLite, path);
   return runRemoteCall(() => liteSdk.updateDoc(reference, fields));

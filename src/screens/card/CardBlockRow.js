@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useToast } from '../../hooks/useToast.js';
-import { useToastedRequest } from './useToastedRequest.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 
 /** Blocks `card` at once, or unblocks it with authentication. Both functions take `params`. */
 export function CardBlockRow({ card, params, blockFunctionName, unblockFunctionName }) {

@@ -14,8 +14,8 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { QueryScreen } from '../../components/QueryScreen.js';
 import { Screen } from '../../components/Screen.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 import { useWallets } from '../../hooks/useWallets.js';
-import { useToastedRequest } from './useToastedRequest.js';
 
 const resolver = zodResolver(cardLimitsSchema);
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 import { useCardConfirmation } from './useCardConfirmation.js';
-import { useToastedRequest } from './useToastedRequest.js';
 
 /** The rare actions on a linked card. `onLink(replacedCardId)` links another one. */
 export function CardManagement({ card, onLink }) {

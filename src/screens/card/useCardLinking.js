@@ -1,6 +1,6 @@
 import { LINK_SCOPE } from '@tich/domain/card/tapScopes';
 import { useTranslation } from 'react-i18next';
-import { useToastedRequest } from './useToastedRequest.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 
 /** `linkCard(replacedCardId)` asks for a touch and a proof. It resolves to the card, or to null. */
 export function useCardLinking(cardTap) {

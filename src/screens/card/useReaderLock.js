@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../../hooks/usePreference.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useToastedRequest } from './useToastedRequest.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 
 /** The point whose reader this phone is, or null. It outlasts a restart of the app. */
 export function useReaderPointId() {

@@ -5,7 +5,7 @@ import { Receipt } from '../../components/Receipt.js';
 import { Screen } from '../../components/Screen.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useImageExport } from '../../hooks/useImageExport.js';
-import { useSettlingTransaction } from '../../hooks/useSettlingTransaction.js';
+import { useSettlingTransaction } from '../../hooks/useTransaction.js';
 
 const HAPTIC_BY_STATUS = { succeeded: 'success', pending: 'warning', failed: 'error' };
 

@@ -5,17 +5,17 @@ import { PIN_SALT_BYTE_COUNT } from '@tich/domain/schemas/profile';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../hooks/useToast.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 import { NewPinStep } from '../account/NewPinStep.js';
-import { useSettingRequest } from './useSettingRequest.js';
 
 export function ChangePinScreen({ navigation }) {
   const { t } = useTranslation('profile');
   const { showToast } = useToast();
-  const { applySetting, isSubmitting } = useSettingRequest('changePin');
+  const { sendRequest, isSubmitting } = useToastedRequest('changePin');
 
   async function changePin(newPin) {
     const salt = bytesToHex(getRandomValues(new Uint8Array(PIN_SALT_BYTE_COUNT)));
-    if (!(await applySetting({ newPin, salt }, { summary: t('pin.summary') }))) return;
+    if (!(await sendRequest({ newPin, salt }, { summary: t('pin.summary') }))) return;
     showToast(t('pin.changed'));
     navigation.goBack();
   }

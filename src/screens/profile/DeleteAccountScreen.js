@@ -12,8 +12,8 @@ import { useDialog } from '../../hooks/useDialog.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSignOut } from '../../hooks/useSignOut.js';
 import { useToast } from '../../hooks/useToast.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 import { DeletionBlockers } from './DeletionBlockers.js';
-import { useSettingRequest } from './useSettingRequest.js';
 
 const BLOCKER_POLL_MS = 5_000;
 
@@ -28,7 +28,7 @@ function useDeletionRequest(mode) {
   const { confirm } = useDialog();
   const { showToast } = useToast();
   const signOut = useSignOut();
-  const { applySetting, isSubmitting } = useSettingRequest('requestDeletion');
+  const { sendRequest, isSubmitting } = useToastedRequest('requestDeletion');
 
   async function requestDeletion() {
     const isConfirmed = await confirm({
@@ -37,7 +37,7 @@ function useDeletionRequest(mode) {
       confirmLabel: t(`deletion.${mode}.action`),
       isDestructive: true,
     });
-    const result = isConfirmed && (await applySetting({}, { summary: t('links.DeleteAccount') }));
+    const result = isConfirmed && (await sendRequest({}, { summary: t('links.DeleteAccount') }));
     if (!result) return;
     showToast(result.isDeleted ? t('deletion.deleted') : t('deletion.templatesRemoved'));
     if (result.isDeleted) signOut.mutate({ isRevoked: true });

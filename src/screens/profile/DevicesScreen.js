@@ -8,14 +8,14 @@ import { Screen } from '../../components/Screen.js';
 import { useDialog } from '../../hooks/useDialog.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useToast } from '../../hooks/useToast.js';
-import { useSettingRequest } from './useSettingRequest.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 
 export function DevicesScreen() {
   const { t } = useTranslation('profile');
   const { confirm } = useDialog();
   const { showToast } = useToast();
   const { user, deviceId } = useSession();
-  const { applySetting, isSubmitting } = useSettingRequest('revokeDevice');
+  const { sendRequest, isSubmitting } = useToastedRequest('revokeDevice');
   const { [deviceId]: currentDevice, ...otherDevices } = user.devices;
   const otherEntries = Object.entries(otherDevices).sort(
     ([, first], [, second]) => second.createdAt - first.createdAt,
@@ -30,7 +30,7 @@ export function DevicesScreen() {
     });
     if (
       isConfirmed &&
-      (await applySetting({ deviceId: id }, { summary: t('devices.revoke', { name }) }))
+      (await sendRequest({ deviceId: id }, { summary: t('devices.revoke', { name }) }))
     ) {
       showToast(t('devices.revoked', { name }));
     }

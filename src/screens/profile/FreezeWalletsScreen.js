@@ -7,15 +7,15 @@ import { SwitchRow } from '../../components/SwitchRow.js';
 import { WalletCard } from '../../components/WalletCard.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useToast } from '../../hooks/useToast.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 import { useWallets } from '../../hooks/useWallets.js';
 import { CreateWalletOffer } from '../payment/CreateWalletOffer.js';
-import { useSettingRequest } from './useSettingRequest.js';
 
 function WalletFreeze({ wallet }) {
   const { t } = useTranslation('profile');
   const { showError } = useToast();
   const freeze = useCallableMutation('freezeWallet', { onError: showError });
-  const { applySetting, isSubmitting } = useSettingRequest('unfreezeWallet');
+  const { sendRequest, isSubmitting } = useToastedRequest('unfreezeWallet');
   const params = { walletId: wallet.id };
   const otherActor = wallet.frozenBy.find((actor) => actor !== 'owner');
 
@@ -30,9 +30,7 @@ function WalletFreeze({ wallet }) {
           value={wallet.status === 'frozen'}
           isDisabled={Boolean(otherActor) || freeze.isPending || isSubmitting}
           onChange={(isFrozen) =>
-            isFrozen
-              ? freeze.mutate(params)
-              : applySetting(params, { summary: t('freeze.summary') })
+            isFrozen ? freeze.mutate(params) : sendRequest(params, { summary: t('freeze.summary') })
           }
         />
       </Card>

@@ -5,7 +5,7 @@ import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useDeviceKeyCreation, useHasPhoneBiometrics } from '../../hooks/useDeviceKey.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useToast } from '../../hooks/useToast.js';
-import { useSettingRequest } from './useSettingRequest.js';
+import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 
 export function PhoneBiometricsRow() {
   const { t } = useTranslation('profile');
@@ -14,14 +14,14 @@ export function PhoneBiometricsRow() {
   const { publicKey } = useSession();
   const isUnavailable = useHasPhoneBiometrics() === false;
   const createKey = useDeviceKeyCreation();
-  const { applySetting, isSubmitting } = useSettingRequest('setDeviceKey');
+  const { sendRequest, isSubmitting } = useToastedRequest('setDeviceKey');
   const removal = useCallableMutation('removeDeviceKey', { onError: showError });
 
   async function enableBiometrics() {
     const newKey = await createKey();
     if (!newKey) return;
     const options = { requiresPin: true, summary: t('biometrics.summary') };
-    if (!(await applySetting({ publicKey: newKey }, options))) await deviceKey.deleteKey(newKey);
+    if (!(await sendRequest({ publicKey: newKey }, options))) await deviceKey.deleteKey(newKey);
   }
   const disableBiometrics = () =>
     removal.mutate({}, { onSuccess: () => deviceKey.deleteKey(publicKey) });

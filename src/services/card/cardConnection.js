@@ -1,4 +1,5 @@
 import { AppError } from '@tich/domain/errors';
+import { waitForDuration } from '../../utils/waitForDuration.js';
 
 // `nfc` is the NFC adapter, and `signal` an AbortSignal that ends the work and turns the radio off.
 
@@ -19,13 +20,9 @@ const RETRY_DELAY_MS_BY_CODE = {
 
 const ERROR_CODE_BY_AVAILABILITY = { disabled: 'nfcDisabled', unsupported: 'nfcUnsupported' };
 
-function waitFor(durationMs) {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
-}
-
 /** Resolves once the user has turned NFC on, or `signal` has aborted. */
 export async function waitUntilEnabled(nfc, signal) {
-  do await waitFor(AVAILABILITY_POLL_MS);
+  do await waitForDuration(AVAILABILITY_POLL_MS);
   while (!signal.aborted && (await nfc.getAvailability()) !== 'ready');
 }
 
@@ -102,7 +99,7 @@ export function readCards(nfc, { prompt, signal, handleCard, onError }) {
         const endsAt = Date.now() + (retryDelayMs ?? PRESENCE_GAP_MS);
         presence = { nfcUid, endsAt, isCounted: retryDelayMs === undefined };
       } else {
-        await waitFor(REPORT_INTERVAL_MS);
+        await waitForDuration(REPORT_INTERVAL_MS);
         if (nfcUid && presence.isCounted) presence.endsAt = Date.now() + PRESENCE_GAP_MS;
       }
     }

@@ -1,3 +1,4 @@
+import { waitForDuration } from '../../utils/waitForDuration.js';
 import { isRefusal } from '../serviceError.js';
 
 export const CHECKING_DELAY_MS = 10_000;
@@ -12,10 +13,6 @@ export function isDecided(answer) {
 
 export function createRefusedAnswer({ code, details }) {
   return { state: 'refused', refusal: { ...details, code } };
-}
-
-function waitFor(durationMs) {
-  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
 /** Calls `getRequestStatus` or `cancelRequest`. Resolves to null if the server gave no answer. */
@@ -33,7 +30,7 @@ export async function closeRequest(callFunction, clientRequestId) {
   for (;;) {
     const answer = await askServer(callFunction, 'cancelRequest', clientRequestId);
     if (answer) return answer;
-    await waitFor(POLL_INTERVAL_MS);
+    await waitForDuration(POLL_INTERVAL_MS);
   }
 }
 
@@ -51,7 +48,7 @@ function createSender(callFunction, action, envelope) {
         isRefusal(error) ? createRefusedAnswer(error) : null,
       );
       copy.then((answer) => answer && resolveFirstAnswer(answer));
-      const answer = await Promise.race([copy, waitFor(CHECKING_DELAY_MS)]);
+      const answer = await Promise.race([copy, waitForDuration(CHECKING_DELAY_MS)]);
       sender.isWaiting = false;
       return answer;
     },
@@ -87,7 +84,7 @@ export async function deliverRequest({
     if (isDecided(status) || isNewFailure) return status;
     const needsCopy = status && !answer && statusFunctionName !== 'cancelRequest';
     if (needsCopy && !sender.isWaiting) sender.sendCopy();
-    return waitFor(POLL_INTERVAL_MS);
+    return waitForDuration(POLL_INTERVAL_MS);
   }
 
   while (!answer) answer = await Promise.race([sender.firstAnswer, pollOnce()]);

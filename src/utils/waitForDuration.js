@@ -1,0 +1,3 @@
+export function waitForDuration(durationMs) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
