@@ -7,7 +7,8 @@ import {
   startTemplateWriteSchema,
   templateReferenceSchema,
 } from '@tich/domain/schemas/biometric';
-import { cardCodeSchema, cardReferenceSchema, readerSchema } from '@tich/domain/schemas/card';
+import { cardCodeSchema, cardReferenceSchema } from '@tich/domain/schemas/card';
+import { pointReferenceSchema } from '@tich/domain/schemas/point';
 import { defineRequest } from '../middleware/authorizedRequest.js';
 import { defineCallable } from '../middleware/endpoint.js';
 import { checkBiometricCaptures } from '../services/biometric/captureSeries.js';
@@ -58,7 +59,7 @@ export const biometricController = {
   listCardTemplates: defineCallable({ schema: cardReferenceSchema, handle: listCardTemplates }),
   listPrintedCodeModalities: defineCallable({
     role: 'pointAdmin',
-    schema: readerSchema.extend(cardCodeSchema.shape),
+    schema: pointReferenceSchema.extend(cardCodeSchema.shape),
     rateLimit: 'cardChallenge',
     handle: listPrintedCodeModalities,
   }),

@@ -5,14 +5,13 @@ import {
   checkCardTapSchema,
   commitCardWriteSchema,
   linkCardSchema,
-  memberReferenceSchema,
   personaliseCardSchema,
-  readerSchema,
   setCardLimitsSchema,
   startCardTapSchema,
 } from '@tich/domain/schemas/card';
+import { memberReferenceSchema, pointReferenceSchema } from '@tich/domain/schemas/point';
 import { defineRequest } from '../middleware/authorizedRequest.js';
-import { defineCallable } from '../middleware/endpoint.js';
+import { WARM_OPTIONS, defineCallable } from '../middleware/endpoint.js';
 import { resolveCardCode } from '../services/card/cardDirectory.js';
 import { setCardLimits } from '../services/card/cardLimitService.js';
 import { blockCard, linkCard, unblockCard, unlinkCard } from '../services/card/cardLinkService.js';
@@ -26,9 +25,6 @@ import {
 } from '../services/card/memberCardService.js';
 import { checkCardTap, startCardTap } from '../services/card/tapService.js';
 import { acceptRequest } from '../services/requestService.js';
-
-// A cold start takes longer than people hold a card to a phone.
-const WARM_OPTIONS = { minInstances: 1 };
 
 const MEMBER_ENDPOINT = { role: 'pointAdmin', schema: memberReferenceSchema };
 
@@ -68,5 +64,5 @@ export const cardController = {
   unblockMemberCard: defineRequest({ ...MEMBER_ENDPOINT, execute: unblockMemberCard }),
 
   // The proof is the whole effect. It needs no role, so that a former administrator can leave too.
-  leaveReaderMode: defineRequest({ schema: readerSchema, execute: () => acceptRequest() }),
+  leaveReaderMode: defineRequest({ schema: pointReferenceSchema, execute: () => acceptRequest() }),
 };

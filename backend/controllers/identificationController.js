@@ -9,18 +9,20 @@ import {
   identificationPointSchema,
   importMembersSchema,
   markAttendanceSchema,
-  memberReferenceSchema,
-  pointReferenceSchema,
   previewRosterSchema,
   recordExitSchema,
   removePointAdminSchema,
   resolveCheckInSchema,
-  setPointStatusSchema,
   updateMemberSchema,
   updatePointSchema,
 } from '@tich/domain/schemas/identification';
+import {
+  memberReferenceSchema,
+  pointReferenceSchema,
+  setPointStatusSchema,
+} from '@tich/domain/schemas/point';
 import { defineRequest } from '../middleware/authorizedRequest.js';
-import { defineCallable } from '../middleware/endpoint.js';
+import { WARM_OPTIONS, defineCallable } from '../middleware/endpoint.js';
 import { BIOMETRIC_ENDPOINT } from '../services/biometric/endpointSettings.js';
 import {
   countCheckIns,
@@ -86,7 +88,7 @@ export const identificationController = {
 
   resolveCheckIn: defineCallable({
     schema: resolveCheckInSchema,
-    options: { minInstances: 1 },
+    options: WARM_OPTIONS,
     handle: resolveCheckIn,
   }),
   checkIn: defineRequest({
@@ -94,7 +96,7 @@ export const identificationController = {
     authMethods: Object.keys(VERIFIER_BY_METHOD),
     getProofScope: ({ pointId, ticket }) => (ticket ? OWN_PHONE_SCOPE : createReaderScope(pointId)),
     ...BIOMETRIC_ENDPOINT,
-    options: { ...BIOMETRIC_ENDPOINT.options, minInstances: 1 },
+    options: { ...BIOMETRIC_ENDPOINT.options, ...WARM_OPTIONS },
     ...checkInSteps,
   }),
 

@@ -5,7 +5,6 @@ import { cardErrorCodes } from './errorCodes/card.js';
 import { commonErrorCodes } from './errorCodes/common.js';
 import { identificationErrorCodes } from './errorCodes/identification.js';
 import { merchantErrorCodes } from './errorCodes/merchant.js';
-import { nearbyErrorCodes } from './errorCodes/nearby.js';
 import { paymentErrorCodes } from './errorCodes/payment.js';
 import { profileErrorCodes } from './errorCodes/profile.js';
 import { statementErrorCodes } from './errorCodes/statement.js';
@@ -19,7 +18,6 @@ export const STATUS_BY_ERROR_CODE = {
   ...commonErrorCodes,
   ...identificationErrorCodes,
   ...merchantErrorCodes,
-  ...nearbyErrorCodes,
   ...paymentErrorCodes,
   ...profileErrorCodes,
   ...statementErrorCodes,

@@ -35,6 +35,11 @@ export function addDays(dayKey, dayCount) {
   return dayjs.utc(dayKey).add(dayCount, 'day').format('YYYY-MM-DD');
 }
 
+/** Returns the half-open interval from `fromDay` to `toDay`, both included, as Dates. */
+export function getDayBounds(fromDay, toDay = fromDay) {
+  return { from: getDayStart(fromDay), before: getDayStart(addDays(toDay, 1)) };
+}
+
 /** Counts the days from `fromDay` to `toDay`, both included. */
 export function countDays(fromDay, toDay) {
   return dayjs.utc(toDay).diff(dayjs.utc(fromDay), 'day') + 1;

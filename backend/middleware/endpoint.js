@@ -3,6 +3,9 @@ import { enforceRateLimit } from '../services/rateLimitService.js';
 import { requireActiveUser, requireVerifiedPhone } from './callerGuard.js';
 import { parseInput } from './validation.js';
 
+/** The `options` of a function that a payment, a check-in or a tap waits for. It has no cold start. */
+export const WARM_OPTIONS = { minInstances: 1 };
+
 const GUARD_BY_ACCESS = {
   public: () => undefined,
   verifiedPhone: (context) => requireVerifiedPhone(context),

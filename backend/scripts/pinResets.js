@@ -14,7 +14,7 @@ const DECISION_BY_VERB = {
 };
 
 await runCommand({
-  usage: 'Usage: pinResets.js list | approve PHONE | reject PHONE',
+  usage: 'Usage: node backend/scripts/pinResets.js list | approve PHONE | reject PHONE',
   async run(context, { positionals: [verb, phone] }) {
     if (Object.hasOwn(DECISION_BY_VERB, verb)) {
       const user = await getUserByPhone(context, context.store, parseInput(phoneSchema, phone));

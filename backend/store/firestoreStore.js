@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { convertSnapshot } from './documents.js';
 import { createReader } from './reader.js';
-import { runTransactionAttempt } from './transaction.js';
+import { GRPC_ABORTED, runTransactionAttempt } from './transaction.js';
 import { createWriter } from './writer.js';
 
 const MAX_TRANSACTION_ATTEMPT_COUNT = 8;
@@ -10,7 +10,6 @@ const MAX_CONFLICT_COUNT = 40;
 const CONFLICT_BACKOFF_MS = 60;
 // gRPC's ALREADY_EXISTS and FAILED_PRECONDITION, with which a `compareAndSet` loses a race.
 const CONFLICT_GRPC_CODES = [6, 9];
-const GRPC_ABORTED = 10;
 
 async function runTransaction(firestore, work, conflictCount = 0) {
   let usesCompareAndSet = false;

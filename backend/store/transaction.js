@@ -3,7 +3,7 @@ import { convertSnapshot } from './documents.js';
 import { createReader } from './reader.js';
 import { createWriter } from './writer.js';
 
-const GRPC_ABORTED = 10;
+export const GRPC_ABORTED = 10;
 
 /**
  * When contention aborts a transaction, its other reads find it closed. The SDK retries that under

@@ -1,4 +1,4 @@
-import { addDays, getDayKey, getDayStart } from '@tich/domain/time';
+import { addDays, getDayBounds, getDayKey } from '@tich/domain/time';
 
 const getMonthStart = (dayKey) => `${dayKey.slice(0, 7)}-01`;
 
@@ -19,6 +19,5 @@ export function createPresetRange(preset, now = Date.now()) {
 
 /** Returns the half-open interval of `range` as Dates, or no bounds for a null range. */
 export function getRangeBounds(range) {
-  if (!range) return {};
-  return { from: getDayStart(range.fromDay), before: getDayStart(addDays(range.toDay, 1)) };
+  return range ? getDayBounds(range.fromDay, range.toDay) : {};
 }

@@ -1,7 +1,7 @@
 // Where a ridge ends or forks, one more ridge leaves a small loop than enters it, so the ridge phase
 // winds by 2π around that point. Unlike the end of a thinned line, such a singularity stays where
 // it is when pressure turns an ending into a fork, or the lighting makes ridges bright.
-import { blurImage } from './filters.js';
+import { applyBoxBlur } from './filters.js';
 import {
   FIELD_SIZE,
   FIELD_STEP,
@@ -50,7 +50,7 @@ function isIsolated(minutia, minutiae) {
 export function detectMinutiae(ridgeField) {
   const { orientation, coverage } = ridgeField;
   const { phase, amplitude } = computeRidgePhase(ridgeField);
-  const clarity = blurImage(
+  const clarity = applyBoxBlur(
     { data: amplitude, width: FIELD_SIZE, height: FIELD_SIZE },
     QUALITY_RADIUS,
   ).data;

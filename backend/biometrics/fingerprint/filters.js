@@ -28,7 +28,7 @@ function blurRowsAndTranspose({ data, width, height }, radius) {
 }
 
 /** Approximates a Gaussian blur, of sigma near `radius`, in a time independent of `radius`. */
-export function blurImage(image, radius) {
+export function applyBoxBlur(image, radius) {
   let blurred = image;
   for (let pass = 0; pass < 2 * BOX_PASS_COUNT; pass++)
     blurred = blurRowsAndTranspose(blurred, radius);
@@ -36,7 +36,7 @@ export function blurImage(image, radius) {
 }
 
 export function subtractLocalMean(image, radius) {
-  const localMean = blurImage(image, radius).data;
+  const localMean = applyBoxBlur(image, radius).data;
   return { ...image, data: image.data.map((value, index) => value - localMean[index]) };
 }
 

@@ -1,6 +1,6 @@
 import { cropImage } from '../image/cropImage.js';
 import { computeCentroid, createSquareTransform } from '../image/transforms.js';
-import { blurImage, computeQuantile } from './filters.js';
+import { applyBoxBlur, computeQuantile } from './filters.js';
 
 const PATCH_SIZE = 56;
 const PATCH_COUNT = 300;
@@ -89,7 +89,7 @@ function listPatchCenters({ width, height }) {
  * gives the scale of a capture taken from an unknown distance. Returns null if it has no ridges.
  */
 export function locateRidges(image, isFingerPixel) {
-  const smoothImage = blurImage(image, 1);
+  const smoothImage = applyBoxBlur(image, 1);
   const patches = listPatchCenters(image)
     .filter((center) => isFingerPixel(...center))
     .map((center) => {

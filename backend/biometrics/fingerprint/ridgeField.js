@@ -1,4 +1,4 @@
-import { blurImage, computeQuantile, createImage, subtractLocalMean } from './filters.js';
+import { applyBoxBlur, computeQuantile, createImage, subtractLocalMean } from './filters.js';
 import { CANVAS_SIZE, FIELD_SIZE, FIELD_STEP } from './geometry.js';
 
 const EPSILON = 1e-4;
@@ -29,7 +29,7 @@ const getCanvasIndex = (fieldX, fieldY) => FIELD_STEP * (fieldY * CANVAS_SIZE + 
 /** Removes the illumination and divides by the local contrast, leaving ridges of unit variance. */
 function normalizeContrast(canvas) {
   const detail = subtractLocalMean(canvas, ILLUMINATION_RADIUS).data;
-  const energy = blurImage(
+  const energy = applyBoxBlur(
     { ...canvas, data: detail.map((value) => value * value) },
     CONTRAST_RADIUS,
   );
@@ -51,8 +51,8 @@ function differentiateCanvas({ data }) {
 
 /** Returns the gradients as doubled angles, which can be averaged, with the coherence as length. */
 function measureGradients(ridges) {
-  const [gradientX, gradientY] = differentiateCanvas(blurImage(ridges, 1));
-  const averageLocally = (getValue) => blurImage(createField(getValue), FINE_RADIUS).data;
+  const [gradientX, gradientY] = differentiateCanvas(applyBoxBlur(ridges, 1));
+  const averageLocally = (getValue) => applyBoxBlur(createField(getValue), FINE_RADIUS).data;
   const energy = averageLocally((index) => gradientX[index] ** 2 + gradientY[index] ** 2 + EPSILON);
   return [
     averageLocally((index) => gradientX[index] ** 2 - gradientY[index] ** 2),
@@ -65,7 +65,7 @@ function measureGradients(ridges) {
  * coherent too, and would end every ridge that meets it; its step in brightness excludes it.
  */
 function createRidgeMask({ canvas, contrast, coherence }, isFingerPixel) {
-  const steps = blurImage(subtractLocalMean(canvas, SHADING_RADIUS), CONTRAST_RADIUS);
+  const steps = applyBoxBlur(subtractLocalMean(canvas, SHADING_RADIUS), CONTRAST_RADIUS);
   const [slopeX, slopeY] = differentiateCanvas(steps);
   const ridgeContrast = createField((index, x, y) => {
     const localContrast = contrast[getCanvasIndex(x, y)];
@@ -85,8 +85,8 @@ function createRidgeMask({ canvas, contrast, coherence }, isFingerPixel) {
 function estimateOrientation(gradients, weights) {
   const [cosine, sine] = gradients.map((component) => {
     const weighted = createField((index) => component[index] * weights[index]);
-    const fine = blurImage(weighted, SMOOTHING_RADIUS).data;
-    return blurImage(weighted, COARSE_RADIUS).data.map(
+    const fine = applyBoxBlur(weighted, SMOOTHING_RADIUS).data;
+    return applyBoxBlur(weighted, COARSE_RADIUS).data.map(
       (coarse, index) => fine[index] + COARSE_WEIGHT * coarse,
     );
   });
@@ -108,6 +108,6 @@ export function computeRidgeField(canvas, isFingerPixel) {
   return {
     ridges: ridges.data,
     orientation: estimateOrientation(gradients, weights),
-    coverage: blurImage(ridgeMask, MASK_RADIUS).data,
+    coverage: applyBoxBlur(ridgeMask, MASK_RADIUS).data,
   };
 }

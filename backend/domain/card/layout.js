@@ -1,4 +1,4 @@
-// What a Tích card holds. `docs/cards.md` describes the format.
+// What a Tích card holds. `docs/data-model.md` describes the format.
 
 /** Application ids, as hex in transmission order. */
 export const APPLICATION_ID = '544348';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_RESPONSE_BYTE_COUNT } from '../card/apdu.js';
 import { CARD_FILES } from '../card/layout.js';
 import { amountSchema, createHexSchema, idSchema } from './common.js';
+import { memberReferenceSchema } from './point.js';
 
 const MAX_BATCH_APDU_COUNT = 16;
 
@@ -83,9 +84,5 @@ export const cardLimitsSchema = z
   });
 
 export const setCardLimitsSchema = cardReferenceSchema.extend({ limits: cardLimitsSchema });
-
-export const readerSchema = z.object({ pointId: idSchema });
-
-export const memberReferenceSchema = readerSchema.extend({ memberId: idSchema });
 
 export const assignCardSchema = memberReferenceSchema.extend({ tap: tapSchema });

@@ -16,6 +16,7 @@ import {
   pointFieldsSchema,
 } from './common.js';
 import { phoneSchema } from './phone.js';
+import { memberReferenceSchema, pointReferenceSchema } from './point.js';
 
 const MAX_CAPACITY = 100_000;
 
@@ -51,13 +52,7 @@ export const identificationPointSchema = pointFieldsSchema.extend({
   requiresMatch: z.boolean().nullish(),
 });
 
-export const pointReferenceSchema = z.object({ pointId: idSchema });
-
 export const updatePointSchema = identificationPointSchema.extend({ pointId: idSchema });
-
-export const setPointStatusSchema = pointReferenceSchema.extend({
-  status: z.enum(['active', 'archived']),
-});
 
 export const colleagueSchema = z.object({ phone: phoneSchema });
 
@@ -75,8 +70,6 @@ export const memberSchema = rosterMemberSchema.extend({
   serviceLevels: serviceLevelsSchema,
   endDay: createOptionalSchema(dayKeySchema),
 });
-
-export const memberReferenceSchema = pointReferenceSchema.extend({ memberId: idSchema });
 
 export const addMemberSchema = memberSchema.extend(pointReferenceSchema.shape);
 

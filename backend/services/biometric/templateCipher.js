@@ -1,9 +1,7 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+import { decryptAesGcm, encryptAesGcm } from '../../utils/aesGcm.js';
 
-const ALGORITHM = 'aes-256-gcm';
 const KEY_BYTE_COUNT = 32;
-const NONCE_BYTE_COUNT = 12;
-const TAG_BYTE_COUNT = 16;
 
 export function createTemplateKey() {
   return randomBytes(KEY_BYTE_COUNT);
@@ -16,17 +14,11 @@ function createAssociatedData({ id, subjectId, modality }) {
 
 /** Returns nonce, ciphertext and tag, bound to the document `secret` that will hold them. */
 export function encryptForSecret(secret, key, plaintext) {
-  const nonce = randomBytes(NONCE_BYTE_COUNT);
-  const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(createAssociatedData(secret));
-  return Buffer.concat([nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
+  return encryptAesGcm({ key, associatedData: createAssociatedData(secret) }, plaintext);
 }
 
 export function decryptFromSecret(secret, key, bytes) {
-  const decipher = createDecipheriv(ALGORITHM, key, bytes.subarray(0, NONCE_BYTE_COUNT))
-    .setAAD(createAssociatedData(secret))
-    .setAuthTag(bytes.subarray(-TAG_BYTE_COUNT));
-  const ciphertext = bytes.subarray(NONCE_BYTE_COUNT, -TAG_BYTE_COUNT);
-  return Buffer.concat([decipher.update(ciphertext), decipher.final()]);
+  return decryptAesGcm({ key, associatedData: createAssociatedData(secret) }, bytes);
 }
 
 /** Returns the fields of `secret` that hold `key` under the current master key. */

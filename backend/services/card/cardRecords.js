@@ -1,8 +1,5 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { CARD_FILES, RECORD, getRecordByteCount } from '@tich/domain/card/layout';
-
-const CIPHER = 'aes-256-gcm';
-const CIPHERTEXT_OFFSET = RECORD.headerByteCount + RECORD.nonceByteCount;
+import { decryptAesGcm, encryptAesGcm } from '../../utils/aesGcm.js';
 
 /** Binds a record to its card and file, so that a copy in another one does not decrypt. */
 function buildAssociatedData(header, { nfcUid, fileName }) {
@@ -23,16 +20,8 @@ export function sealCardRecord({ key, nfcUid, fileName, plaintext }) {
       `a ${fileName} record must fit ${byteCount} bytes, received ${getRecordByteCount(header)}`,
     );
   }
-  const nonce = randomBytes(RECORD.nonceByteCount);
-  const cipher = createCipheriv(CIPHER, key, nonce);
-  cipher.setAAD(buildAssociatedData(header, { nfcUid, fileName }));
-  return Buffer.concat([
-    header,
-    nonce,
-    cipher.update(plaintext),
-    cipher.final(),
-    cipher.getAuthTag(),
-  ]);
+  const associatedData = buildAssociatedData(header, { nfcUid, fileName });
+  return Buffer.concat([header, encryptAesGcm({ key, associatedData }, plaintext)]);
 }
 
 /** Returns the plaintext of `record`, or null if it is not authentic. Ignores trailing bytes. */
@@ -41,14 +30,9 @@ export function openCardRecord({ key, nfcUid, fileName, record }) {
   const recordByteCount = getRecordByteCount(header);
   if (header[0] !== RECORD.format || record.length < recordByteCount) return null;
 
-  const tagOffset = recordByteCount - RECORD.tagByteCount;
-  const decipher = createDecipheriv(CIPHER, key, record.subarray(header.length, CIPHERTEXT_OFFSET));
-  decipher.setAAD(buildAssociatedData(header, { nfcUid, fileName }));
-  decipher.setAuthTag(record.subarray(tagOffset, recordByteCount));
-  const plaintext = decipher.update(record.subarray(CIPHERTEXT_OFFSET, tagOffset));
+  const associatedData = buildAssociatedData(header, { nfcUid, fileName });
   try {
-    decipher.final();
-    return plaintext;
+    return decryptAesGcm({ key, associatedData }, record.subarray(header.length, recordByteCount));
   } catch {
     return null;
   }

@@ -2,14 +2,14 @@ import { deriveIdentityRecordKey } from './cardKeys.js';
 import { openCardRecord, sealCardRecord } from './cardRecords.js';
 
 // File 01 holds the JSON array [cardId, printedQr, faceRef, handRef, fingerprintRef].
-const MODALITIES = ['face', 'hand', 'fingerprint'];
+const REFERENCE_ORDER = ['face', 'hand', 'fingerprint'];
 
 function describeFile(context, card) {
   return { key: deriveIdentityRecordKey(context, card), nfcUid: card.nfcUid, fileName: 'identity' };
 }
 
 export function sealIdentityRecord(context, card, templateRefs = {}) {
-  const references = MODALITIES.map((modality) => templateRefs[modality] ?? null);
+  const references = REFERENCE_ORDER.map((modality) => templateRefs[modality] ?? null);
   const plaintext = Buffer.from(JSON.stringify([card.id, card.printedQr, ...references]));
   return sealCardRecord({ ...describeFile(context, card), plaintext });
 }
@@ -19,6 +19,6 @@ export function readTemplateRefs(context, card, record) {
   const plaintext = openCardRecord({ ...describeFile(context, card), record });
   if (!plaintext) return null;
   const [, , ...references] = JSON.parse(plaintext);
-  const entries = MODALITIES.map((modality, index) => [modality, references[index]]);
+  const entries = REFERENCE_ORDER.map((modality, index) => [modality, references[index]]);
   return Object.fromEntries(entries.filter(([, reference]) => reference));
 }

@@ -59,7 +59,7 @@ function advanceSession({ user }, storedSession, { sessionId, responses }) {
   return { sessionId, issuerId: user.id, transcript: [...storedSession.transcript, { responses }] };
 }
 
-/** The issuer's own record of a card, which holds its face and nothing about its later holder. */
+/** The issuer's own record of a card, which holds what is printed on it and nothing about its later holder. */
 function recordIssue({ user, clock }, transaction, { id, status, last4, printedQr }) {
   transaction.set(`cardIssues/${id}`, {
     issuerId: user.id,
@@ -70,7 +70,7 @@ function recordIssue({ user, clock }, transaction, { id, status, last4, printedQ
   });
 }
 
-function describeFace({ id, last4, printedQr }) {
+function getPrintedFields({ id, last4, printedQr }) {
   return { id, last4, printedQr };
 }
 
@@ -87,7 +87,7 @@ export async function personaliseCard(context, input) {
     const card = storedCard ?? buildNewCard(context, input.nfcUid);
     // The exchange reveals the keys to the phone, so it never runs again for an issued UID.
     requireCardStatus(card, 'personalising', 'issued');
-    if (card.status === 'issued') return { card: describeFace(card), wasIssued: true };
+    if (card.status === 'issued') return { card: getPrintedFields(card), wasIssued: true };
 
     const session = advanceSession(context, storedSession, input);
     const apdus = getNextBatch(context, card, session);
@@ -95,7 +95,7 @@ export async function personaliseCard(context, input) {
       transaction.update(cardPath, { status: 'issued' });
       recordIssue(context, transaction, { ...card, status: 'issued' });
       transaction.delete(sessionPath);
-      return { card: describeFace(card), wasIssued: false };
+      return { card: getPrintedFields(card), wasIssued: false };
     }
     const isChipChecked = session.transcript.length > 0;
     if (!storedCard && isChipChecked) {

@@ -1,8 +1,7 @@
 import { MAX_POINTS_PER_CARD } from '@tich/domain/card/limits';
 import { createAssignScope } from '@tich/domain/card/tapScopes';
 import { AppError } from '@tich/domain/errors';
-import { getMember, getMemberPath } from '../identification/memberRecords.js';
-import { getAdministeredPoint } from '../identification/pointAccess.js';
+import { getAdministeredMember, getMemberPath } from '../identification/memberRecords.js';
 import { acceptRequest } from '../requestService.js';
 import { getCardPath, isCardAdministrator } from './cardDirectory.js';
 import { releaseCard } from './cardRelease.js';
@@ -11,7 +10,7 @@ import { verifyTap } from './tapService.js';
 // An identity-only card names one member at each of its points, and each of those members holds
 // a summary of the card for the administrators' lists.
 
-function summariseCard({ id, last4 }, status) {
+function summarizeCard({ id, last4 }, status) {
   return { id, last4, status };
 }
 
@@ -49,11 +48,6 @@ async function retireEarlierCard(context, transaction, member, newCard) {
   return takesOverAllPoints ? earlierCard.memberIdByPointId : {};
 }
 
-async function getAdministeredMember(context, reader, { pointId, memberId }) {
-  await getAdministeredPoint(context, reader, pointId);
-  return getMember(reader, pointId, memberId);
-}
-
 /** Gives the tapped card to a member. It replaces their earlier card. */
 export function assignCard(context, { pointId, memberId, tap }) {
   return context.store.runTransaction(async (transaction) => {
@@ -77,7 +71,7 @@ export function assignCard(context, { pointId, memberId, tap }) {
         { maxCount: MAX_POINTS_PER_CARD },
       );
     }
-    const summary = summariseCard(card, 'active');
+    const summary = summarizeCard(card, 'active');
     transaction.update(card.path, {
       status: 'active',
       holderName: member.fullName,
@@ -96,7 +90,7 @@ async function setMemberCardStatus(context, transaction, memberReference, status
     throw new AppError('cardShared', 'the caller must administer every point of the card');
   }
   transaction.update(card.path, { status });
-  writeSummaries(transaction, card.memberIdByPointId, summariseCard(card, status));
+  writeSummaries(transaction, card.memberIdByPointId, summarizeCard(card, status));
 }
 
 export function blockMemberCard(context, memberReference) {
@@ -111,7 +105,7 @@ export async function unblockMemberCard(context, transaction, { params }) {
 }
 
 /** Takes this point off the card of `member`, if any. A card with no point left is released. */
-export async function releaseMemberCard(_context, transaction, pointId, member) {
+export async function releaseMemberCard(transaction, pointId, member) {
   if (!member.card) return;
   const card = await transaction.get(getCardPath(member.card.id));
   const otherEntries = Object.entries(card.memberIdByPointId).filter(
@@ -125,7 +119,7 @@ export async function releaseMemberCard(_context, transaction, pointId, member) 
 export function unassignCard(context, memberReference) {
   return context.store.runTransaction(async (transaction) => {
     const member = await getAdministeredMember(context, transaction, memberReference);
-    await releaseMemberCard(context, transaction, memberReference.pointId, member);
+    await releaseMemberCard(transaction, memberReference.pointId, member);
     transaction.update(member.path, { card: null });
   });
 }

@@ -7,7 +7,7 @@ import {
   occupantsQuery,
   pointCheckInsQuery,
 } from '@tich/domain/queries/identification';
-import { MINUTE_MS, addDays, addDuration, getDayKey, getDayStart } from '@tich/domain/time';
+import { MINUTE_MS, addDuration, getDayBounds, getDayKey } from '@tich/domain/time';
 import { getAdministeredPoint } from './pointAccess.js';
 
 // Check-ins write no shared total, so that people at one point never wait for each other. These
@@ -16,14 +16,10 @@ import { getAdministeredPoint } from './pointAccess.js';
 const BUCKET_COUNT = 12;
 const BUCKET_DURATIONS_MS = [5, 10, 15, 30, 60, 120].map((minutes) => minutes * MINUTE_MS);
 
-function getDayBounds(fromDay, toDay) {
-  return { from: getDayStart(fromDay), before: getDayStart(addDays(toDay, 1)) };
-}
-
 async function authorizeToday(context, pointId) {
   await getAdministeredPoint(context, context.store, pointId);
   const day = getDayKey(context.clock.now());
-  return { pointId, day, ...getDayBounds(day, day) };
+  return { pointId, day, ...getDayBounds(day) };
 }
 
 async function countMatches({ store }, definition, values) {

@@ -5,6 +5,7 @@ import {
   ownCheckInsQuery,
   userVisitsQuery,
 } from '@tich/domain/queries/identification';
+import { changeMatches } from '../../store/batches.js';
 import { arrayRemove } from '../../store/documents.js';
 import { decrementOccupancy } from './occupancyCounter.js';
 import { getPointPath } from './pointAccess.js';
@@ -12,8 +13,6 @@ import { hasOtherAdmin, readAdmins } from './pointAdminService.js';
 import { erasePointRecords } from './pointErasure.js';
 import { getRoleRequestPath } from './roleRequestService.js';
 import { isInside } from './visitRecords.js';
-
-const UPDATE_BATCH_SIZE = 400;
 
 /** Lists the active points that would be left without an administrator. */
 export async function listIdentificationDeletionBlockers(_context, reader, userId) {
@@ -26,15 +25,10 @@ export async function listIdentificationDeletionBlockers(_context, reader, userI
   return blockers;
 }
 
-/** Applies `getChanges(document)` to every match. The changes must take it out of the query. */
-async function updateMatches(store, definition, values, getChanges) {
-  for (;;) {
-    const documents = await store.query(definition, values, { limit: UPDATE_BATCH_SIZE });
-    if (documents.length === 0) return;
-    await store.writeBatch((batch) => {
-      for (const document of documents) batch.update(document.path, getChanges(document));
-    });
-  }
+function updateMatches(store, definition, values, getChanges) {
+  return changeMatches(store, definition, values, (transaction, document) =>
+    transaction.update(document.path, getChanges(document)),
+  );
 }
 
 function removeVisit(store, path) {

@@ -2,7 +2,7 @@ import { AppError } from '@tich/domain/errors';
 import { createMemberIndexFields } from '@tich/domain/memberSearch';
 import { computeKeyedHash } from '../../utils/keyedHash.js';
 import { getOrAssignUserId } from '../userDirectory.js';
-import { getPointPath } from './pointAccess.js';
+import { getAdministeredPoint, getPointPath } from './pointAccess.js';
 import { NO_ATTENDANCE_DAY, transferVisitorVisit } from './visitRecords.js';
 
 // `memberKeys/{key}` maps an account or a member code to `{ memberId }`. It keeps both unique at a
@@ -36,6 +36,12 @@ export async function getMember(reader, pointId, memberId) {
   const member = await reader.get(getMemberPath(pointId, memberId));
   if (!member) throw new AppError('memberNotFound', `memberId ${memberId} is not at the point`);
   return member;
+}
+
+/** Returns the member if the caller administers the point. */
+export async function getAdministeredMember(context, reader, { pointId, memberId }) {
+  await getAdministeredPoint(context, reader, pointId);
+  return getMember(reader, pointId, memberId);
 }
 
 /** A number binds to a uid when it is entered. While it stays, a later holder inherits nothing. */

@@ -1,6 +1,6 @@
 import { createId } from '../../utils/ids.js';
 import { releaseMemberCard } from '../card/memberCardService.js';
-import { deleteMember, getMember, writeMember } from './memberRecords.js';
+import { deleteMember, getAdministeredMember, writeMember } from './memberRecords.js';
 import { getAdministeredPoint } from './pointAccess.js';
 import { detachMemberVisit } from './visitRecords.js';
 
@@ -14,17 +14,15 @@ export function addMember(context, { pointId, ...fields }) {
 
 export function updateMember(context, { pointId, memberId, ...fields }) {
   return context.store.runTransaction(async (transaction) => {
-    await getAdministeredPoint(context, transaction, pointId);
-    const existingMember = await getMember(transaction, pointId, memberId);
+    const existingMember = await getAdministeredMember(context, transaction, { pointId, memberId });
     return writeMember(context, transaction, { pointId, memberId, existingMember, fields });
   });
 }
 
 export function removeMember(context, { pointId, memberId }) {
   return context.store.runTransaction(async (transaction) => {
-    await getAdministeredPoint(context, transaction, pointId);
-    const member = await getMember(transaction, pointId, memberId);
-    await releaseMemberCard(context, transaction, pointId, member);
+    const member = await getAdministeredMember(context, transaction, { pointId, memberId });
+    await releaseMemberCard(transaction, pointId, member);
     await detachMemberVisit(transaction, pointId, memberId);
     deleteMember(context, transaction, pointId, member);
   });

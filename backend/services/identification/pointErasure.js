@@ -3,25 +3,11 @@ import {
   pointCheckInsQuery,
   pointVisitsQuery,
 } from '@tich/domain/queries/identification';
+import { changeMatches } from '../../store/batches.js';
 import { releaseMemberCard } from '../card/memberCardService.js';
 import { deleteMember } from './memberRecords.js';
 
 const PAGE_SIZE = 100;
-
-async function deleteMembers(context, pointId) {
-  async function deletePage(transaction) {
-    const members = await transaction.query(membersQuery, { pointId }, { limit: PAGE_SIZE });
-    await Promise.all(
-      members.map((member) => releaseMemberCard(context, transaction, pointId, member)),
-    );
-    for (const member of members) deleteMember(context, transaction, pointId, member);
-    return members.length;
-  }
-
-  let deletedCount;
-  do deletedCount = await context.store.runTransaction(deletePage);
-  while (deletedCount === PAGE_SIZE);
-}
 
 /** Calls `addWrite(batch, document)` for every match of the query, with one batch per page. */
 async function writeMatches(store, definition, values, addWrite) {
@@ -41,7 +27,10 @@ async function writeMatches(store, definition, values, addWrite) {
  */
 export async function erasePointRecords(context, pointId) {
   const { store } = context;
-  await deleteMembers(context, pointId);
+  await changeMatches(store, membersQuery, { pointId }, async (transaction, member) => {
+    await releaseMemberCard(transaction, pointId, member);
+    deleteMember(context, transaction, pointId, member);
+  });
   await writeMatches(store, pointVisitsQuery, { pointId }, (batch, { path }) => batch.delete(path));
   await writeMatches(
     store,
