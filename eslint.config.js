@@ -45,6 +45,49 @@ const NO_COLOR_LITERAL = {
   message: 'Take colours from src/constants/theme.js.',
 };
 
+// The browser and Jest have more built-ins than a phone, so no test would notice a missing one.
+// These globals are those of Hermes, React Native and Expo's runtime that Node also has.
+const PHONE_GLOBAL_NAMES = [
+  'AbortController',
+  'AbortSignal',
+  'atob',
+  'btoa',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'fetch',
+  'performance',
+  'queueMicrotask',
+  'setInterval',
+  'setTimeout',
+  'structuredClone',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+];
+const NOT_ON_PHONE = { message: 'Hermes lacks this built-in on iOS, Android or both.' };
+const MISSING_GLOBALS = ['Atomics', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer'];
+const MISSING_PROPERTIES = [
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { property: 'formatToParts' },
+  { property: 'throwIfAborted' },
+  { property: 'toBase64' },
+  { property: 'toSorted' },
+];
+
+const NO_ITERATOR_HELPER = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object' +
+    '[callee.property.name=/^(entries|keys|matchAll|values)$/][callee.object.name!="Object"]',
+  message: 'Hermes has no iterator helpers; spread the iterator into an array.',
+};
+const NO_UNICODE_SETS = { selector: 'Literal[regex.flags=/v/]', message: 'Hermes has no v flag.' };
+const PRODUCTION_SYNTAX_RESTRICTIONS = [NO_DEV_CHECK, NO_ITERATOR_HELPER, NO_UNICODE_SETS];
+
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -79,7 +122,19 @@ export default [
   },
   {
     files: [...APP_FILES, 'backend/domain/**'],
-    languageOptions: { globals: globals['shared-node-browser'] },
+    languageOptions: {
+      globals: Object.fromEntries(PHONE_GLOBAL_NAMES.map((name) => [name, 'readonly'])),
+    },
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map((name) => ({ name, ...NOT_ON_PHONE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES.map((entry) => ({ ...entry, ...NOT_ON_PHONE })),
+      ],
+    },
   },
   {
     files: [...APP_FILES, 'dev/app/**'],
@@ -109,14 +164,14 @@ export default [
   ),
   {
     files: [...APP_FILES, 'backend/**'],
-    rules: { 'no-restricted-syntax': ['error', NO_DEV_CHECK] },
+    rules: { 'no-restricted-syntax': ['error', ...PRODUCTION_SYNTAX_RESTRICTIONS] },
   },
   {
     files: APP_FILES,
     ignores: ['src/constants/**'],
     rules: {
       'no-console': ['error', { allow: ['error'] }],
-      'no-restricted-syntax': ['error', NO_DEV_CHECK, NO_COLOR_LITERAL],
+      'no-restricted-syntax': ['error', ...PRODUCTION_SYNTAX_RESTRICTIONS, NO_COLOR_LITERAL],
     },
   },
 ];

@@ -10,10 +10,11 @@ export function useCamera(modality) {
   const ref = useRef(null);
   const [isReady, setIsReady] = useState(false);
   const [isTaking, setIsTaking] = useState(false);
+  const defaultFacing = modality === 'face' ? 'front' : 'back';
   // A reader or a till stays in one position, so the choice outlasts the screen.
-  const [facing, setFacing] = usePreference(
+  const [facing = defaultFacing, setFacing] = usePreference(
     `${modality}CameraFacing`,
-    modality === 'face' ? 'front' : 'back',
+    defaultFacing,
   );
 
   async function takeImage() {
