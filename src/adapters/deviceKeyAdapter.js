@@ -4,6 +4,9 @@ import { getRandomValues } from 'expo-crypto';
 
 const CANCELLATION_ERRORS = ['user_cancel', 'user_fallback', 'system_cancel', 'app_cancel'];
 const UNAVAILABILITY_ERRORS = ['not_enrolled', 'not_available', 'passcode_not_set'];
+// Leaving the app ends the prompt too. Android calls that code 5, and translates its description.
+const KEYSTORE_CANCELLATION_PATTERN =
+  /cancel|\(code: 5\)|timeout|not in the foreground|interaction is not allowed/i;
 
 /** `secret` holds the key, and `protection` says who shows its prompt: the `keystore` or the `app`. */
 function getItemNames(publicKey) {
@@ -18,7 +21,7 @@ function classifyPromptError(error) {
 
 // expo-secure-store tells these cases apart only in its message, on both platforms.
 function classifyKeystoreError({ message }) {
-  if (/cancel/i.test(message)) return 'cancelled';
+  if (KEYSTORE_CANCELLATION_PATTERN.test(message)) return 'cancelled';
   return /authentication failed|lockout/i.test(message) ? 'failed' : 'unavailable';
 }
 

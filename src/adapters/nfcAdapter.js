@@ -1,10 +1,13 @@
 import { AppError } from '@tich/domain/errors';
 import { Linking, Platform } from 'react-native';
 import NfcManager, { NfcAdapter, NfcError, NfcTech } from 'react-native-nfc-manager';
+import { waitForDuration } from '../utils/waitForDuration.js';
 
 // NfcA reports a sticker too, which would otherwise get no answer at all.
 const TECHNOLOGIES = [NfcTech.IsoDep, NfcTech.NfcA];
 const TRANSCEIVE_TIMEOUT_MS = 5_000;
+// A scan that begins while iOS is still dismissing the last one's sheet fails, or never answers.
+const IOS_COOLDOWN_MS = 3_500;
 
 const ANDROID_READER_OPTIONS = {
   isReaderModeEnabled: true,
@@ -45,19 +48,30 @@ export function createNfcAdapter() {
   let isSessionOpen = false;
   let technology = null;
   let cancellation = Promise.resolve();
+  let cooldown = Promise.resolve();
 
   async function requestNextCard(prompt) {
     const earlierCancellation = cancellation;
-    await earlierCancellation;
-    if (isSessionOpen && Platform.OS === 'ios') return restartIosScan();
+    const isCancelled = () => cancellation !== earlierCancellation;
+    const handleScanError = (error) => {
+      // iOS has closed its session by now. Android's stays open until it is cancelled.
+      if (Platform.OS === 'ios' && !isCancelled()) {
+        isSessionOpen = false;
+        cooldown = waitForDuration(IOS_COOLDOWN_MS);
+      }
+      throw error;
+    };
+
+    await Promise.all([earlierCancellation, cooldown]);
     // Android would look for the next card only after its next presence check.
-    if (isSessionOpen) await NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 });
-    if (cancellation !== earlierCancellation) throw new NfcError.UserCancel();
+    if (isSessionOpen && Platform.OS === 'android') {
+      await NfcManager.cancelTechnologyRequest({ delayMsAndroid: 0 });
+    }
+    if (isCancelled()) throw new NfcError.UserCancel();
+    if (isSessionOpen && Platform.OS === 'ios') return restartIosScan().catch(handleScanError);
     isSessionOpen = true;
-    return NfcManager.requestTechnology(TECHNOLOGIES, {
-      ...ANDROID_READER_OPTIONS,
-      alertMessage: prompt,
-    });
+    const options = { ...ANDROID_READER_OPTIONS, alertMessage: prompt };
+    return NfcManager.requestTechnology(TECHNOLOGIES, options).catch(handleScanError);
   }
 
   async function runCardOperation(operation) {
@@ -83,8 +97,6 @@ export function createNfcAdapter() {
 
     async waitForCard({ prompt }) {
       technology = await requestNextCard(prompt).catch((error) => {
-        // iOS has closed its session by now. Android's stays open until it is cancelled.
-        if (Platform.OS === 'ios') isSessionOpen = false;
         throw convertWaitError(error);
       });
       return runCardOperation(async () => {

@@ -12,31 +12,35 @@ import { CODE_LENGTH, CodeField } from '../account/CodeField.js';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
+// State from outside a Sheet arrives one render late, which makes a native input undo each key.
+function BankCodeField({ linkRequestId, confirmation: { mutate, reset, error, isPending } }) {
+  const getErrorText = useErrorText();
+  const [code, setCode] = useState('');
+
+  function changeCode(nextCode) {
+    if (isPending) return;
+    setCode(nextCode);
+    if (nextCode.length < CODE_LENGTH) reset();
+    else mutate({ linkRequestId, code: nextCode }, { onError: () => setCode('') });
+  }
+
+  return <CodeField value={code} onChange={changeCode} error={error && getErrorText(error)} />;
+}
+
 /** Takes the bank's one-time code for `linkRequest`, and sends it at its last digit. */
 export function BankCodeSheet({ linkRequest, bankName, isResending, onResend, onLinked, onClose }) {
   const { linkRequestId, phoneSuffix } = linkRequest;
   const { t } = useTranslation('banking');
   const { formatDuration } = useFormat();
-  const getErrorText = useErrorText();
-  const [code, setCode] = useState('');
-  const { mutate, reset, error, isPending } = useCallableMutation('confirmBankLink', {
-    onSuccess: onLinked,
-    onError: () => setCode(''),
-  });
+  const confirmation = useCallableMutation('confirmBankLink', { onSuccess: onLinked });
+  const { error, isPending } = confirmation;
   const [resendAtMs] = useState(() => Date.now() + RESEND_DELAY_MS);
   const resendSeconds = useCountdown(error?.code === 'bankCodeExpired' ? null : resendAtMs);
-
-  function changeCode(nextCode) {
-    if (isPending) return;
-    setCode(nextCode);
-    if (nextCode.length === CODE_LENGTH) mutate({ linkRequestId, code: nextCode });
-    else reset();
-  }
 
   return (
     <Sheet isVisible title={t('link.codeTitle')} onClose={isPending ? undefined : onClose}>
       <AppText color="textMuted">{t('link.codeSent', { bankName, phoneSuffix })}</AppText>
-      <CodeField value={code} onChange={changeCode} error={error && getErrorText(error)} />
+      <BankCodeField linkRequestId={linkRequestId} confirmation={confirmation} />
       {isPending || resendSeconds > 0 ? (
         <AppText variant="caption" align="center">
           {isPending

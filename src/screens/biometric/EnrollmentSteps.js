@@ -9,14 +9,17 @@ import { Icon } from '../../components/Icon.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { spacing } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useBiometricEnrollment } from '../../hooks/useBiometricEnrollment.js';
 import { CardTapSheet } from '../card/CardTapSheet.js';
 import { CaptureView } from './CaptureView.js';
 
 function CaptureProgress({ captureCount, requiredCount }) {
   const { t } = useTranslation('biometric');
+  const label = t('enroll.progress', { number: captureCount + 1, total: requiredCount });
+  useAnnouncement(label);
   return (
-    <View role="status" aria-live="polite" style={styles.progress}>
+    <View role="status" style={styles.progress}>
       {Array.from({ length: requiredCount }, (_, index) => (
         <Icon
           key={index}
@@ -26,7 +29,7 @@ function CaptureProgress({ captureCount, requiredCount }) {
         />
       ))}
       <AppText variant="label" color="onDark" style={styles.progressText}>
-        {t('enroll.progress', { number: captureCount + 1, total: requiredCount })}
+        {label}
       </AppText>
     </View>
   );

@@ -2,6 +2,7 @@ import { Animated, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { colors, radii, shadows, spacing } from '../../constants/theme.js';
 import { useAnimatedProgress } from '../../hooks/useAnimatedProgress.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { CardFace } from './CardFace.js';
 
 const FULL_SIZE = 320;
@@ -24,6 +25,7 @@ function TouchIllustration({ size }) {
 /** The picture and the words that ask for a card. */
 export function TouchPrompt({ title, message, isCompact = false, children }) {
   const { width, height } = useWindowDimensions();
+  useAnnouncement(title);
   const size = Math.min(
     isCompact ? COMPACT_SIZE : FULL_SIZE,
     width - 2 * spacing.lg,

@@ -71,6 +71,10 @@ test('keeps the key out of backups, and deletes all of it', async () => {
 test.each([
   ['User canceled the operation.', 'cancelled'],
   ['Could not Authenticate the user: User canceled the authentication. Hủy', 'cancelled'],
+  ['Could not Authenticate the user: Unknown error (code: 5). Đã hủy xác thực', 'cancelled'],
+  ['Could not Authenticate the user: Timeout. Đã hết thời gian chờ', 'cancelled'],
+  ['Cannot display biometric prompt when the app is not in the foreground', 'cancelled'],
+  ['User interaction is not allowed.', 'cancelled'],
   ['Authentication failed. Provided passphrase/PIN is incorrect', 'failed'],
   ['Could not Authenticate the user: Lockout. Too many attempts', 'failed'],
   ['Could not Authenticate the user: No biometrics are currently enrolled', 'unavailable'],

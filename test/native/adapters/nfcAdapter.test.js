@@ -1,7 +1,9 @@
 import { Linking, Platform } from 'react-native';
 import NfcManager, { NfcError } from 'react-native-nfc-manager';
 import { createNfcAdapter } from '../../../src/adapters/nfcAdapter.js';
+import { waitForDuration } from '../../../src/utils/waitForDuration.js';
 
+jest.mock('../../../src/utils/waitForDuration.js');
 jest.mock('react-native-nfc-manager', () => {
   const errorNames = ['UserCancel', 'Timeout', 'RadioDisabled', 'SystemBusy', 'TagConnectionLost'];
   return {
@@ -114,6 +116,28 @@ test('restarts discovery for the next card without a delay', async () => {
     NfcManager.restartTechnologyRequestIOS.mockRejectedValue(new Error('No active registration'));
     await expect(nfc.waitForCard(WAIT_OPTIONS)).rejects.toMatchObject({ code: 'cardWaitTimedOut' });
     expect(await nfc.waitForCard(WAIT_OPTIONS)).toBe('04aabbccddeeff');
+  },
+);
+
+(isAndroid ? test.skip : test)(
+  'starts no scan until iOS has dismissed one that timed out',
+  async () => {
+    let endCooldown;
+    waitForDuration.mockReturnValueOnce(new Promise((resolve) => (endCooldown = resolve)));
+    NfcManager.requestTechnology.mockRejectedValueOnce(new NfcError.Timeout());
+    await expect(nfc.waitForCard(WAIT_OPTIONS)).rejects.toMatchObject({ code: 'cardWaitTimedOut' });
+
+    const cancelledWait = nfc.waitForCard(WAIT_OPTIONS);
+    nfc.cancel();
+    const wait = nfc.waitForCard(WAIT_OPTIONS);
+    await new Promise((resolve) => setTimeout(resolve));
+    expect(NfcManager.requestTechnology).toHaveBeenCalledTimes(1);
+
+    endCooldown();
+    await expect(cancelledWait).rejects.toMatchObject({ code: 'cardWaitCancelled' });
+    expect(await wait).toBe('04aabbccddeeff');
+    nfc.cancel();
+    expect(NfcManager.cancelTechnologyRequest).toHaveBeenCalledTimes(1);
   },
 );
 
