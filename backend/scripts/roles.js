@@ -8,6 +8,7 @@ import {
   declineRoleRequest,
   setRoleByPhone,
 } from '../services/identification/roleRequestService.js';
+import { GRANTED_ROLES } from '../services/roleService.js';
 import { runCommand } from './runCommand.js';
 
 const USAGE = `Usage: node backend/scripts/roles.js COMMAND
@@ -18,7 +19,7 @@ const USAGE = `Usage: node backend/scripts/roles.js COMMAND
   decline PHONE [--reason TEXT]       decline a pending request
 ROLE is pointAdmin or cardIssuer. The user sees the reason for a pointAdmin decision.`;
 
-const roleSchema = z.object({ role: z.enum(['pointAdmin', 'cardIssuer']) });
+const roleSchema = z.object({ role: z.enum(GRANTED_ROLES) });
 const decisionSchema = z.object({
   phone: phoneSchema,
   reason: createRequiredTextSchema(200).optional(),

@@ -3,6 +3,9 @@ import { arrayRemove, arrayUnion } from '../store/documents.js';
 // Functions and rules both check `users/{uid}.roles`, so a revocation holds at once. The app
 // watches that document and calls `renewSession` to get a granted role into its token.
 
+/** The roles that users cannot give themselves. */
+export const GRANTED_ROLES = ['pointAdmin', 'cardIssuer'];
+
 export function grantRole(writer, userId, role) {
   return writer.update(`users/${userId}`, { roles: arrayUnion(role) });
 }

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tich/domain/time';
 import { execaNode } from 'execa';
 import { approvePinReset } from '../../backend/services/profile/pinResetService.js';
+import { grantRole } from '../../backend/services/roleService.js';
 import { createDevEnvironment } from '../../dev/backend/environment.js';
 import { linkBankAccount } from '../../dev/client/linkBankAccount.js';
 import { assertRefused } from '../support/assertions.js';
@@ -72,6 +73,7 @@ test("an account with money needs both the wait and the operator's approval", as
 
 for (const [change, applyChange] of Object.entries({
   'money arrives': (user) => backend.fundWallet(user.walletId, 1),
+  'a role is granted': (user) => grantRole(backend.store, user.uid, 'pointAdmin'),
   'a bank is linked': (user) => linkBankAccount(backend.bank, user),
 })) {
   test(`approval becomes necessary when ${change} during the wait`, async () => {

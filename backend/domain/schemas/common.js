@@ -17,7 +17,8 @@ export const idSchema = z
 
 export const languageSchema = z.enum(LANGUAGES);
 
-export const dayKeySchema = z.iso.date('invalidDate');
+/** A day in the years 1900 to 2999, so that the day after it is a four-digit year's too. */
+export const dayKeySchema = z.iso.date('invalidDate').regex(/^(19|2)/, 'invalidDate');
 
 export const amountSchema = z
   .number('amountNotNumeric')

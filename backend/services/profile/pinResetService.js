@@ -5,13 +5,14 @@ import { listBankAccounts } from '../banking/bankAccountService.js';
 import { listBankingDeletionBlockers } from '../banking/bankingDeletion.js';
 import { consumeOneTimeCode } from '../oneTimeCodeService.js';
 import { hashPin, writePinHash } from '../pinService.js';
+import { GRANTED_ROLES } from '../roleService.js';
 import { getOpenAccount } from '../signInService.js';
 import { listWallets } from '../walletService.js';
 
 // A reset is `users/{uid}.pinReset`, which every registered device watches. Its status is one of:
 //   none              not requested, or cancelled, completed or expired
 //   waiting           less than WAIT_MS old
-//   awaitingApproval  the account reaches money, and the operator has not approved
+//   awaitingApproval  the account reaches money or holds a granted role, and the operator has not approved
 //   ready             a one-time code now sets a new PIN
 
 const WAIT_MS = DAY_MS;
@@ -36,7 +37,10 @@ function getUnexpiredReset({ clock }, { pinReset }) {
 /** The need for approval is decided anew each time, since money can arrive during the wait. */
 async function describeReset(context, reader, user) {
   const reset = getUnexpiredReset(context, user);
-  const needsApproval = !reset?.approvedAt && (await hasMoneyOrBank(context, reader, user.id));
+  const needsApproval =
+    !reset?.approvedAt &&
+    (user.roles.some((role) => GRANTED_ROLES.includes(role)) ||
+      (await hasMoneyOrBank(context, reader, user.id)));
   if (!reset) return { status: 'none', needsApproval };
   const readyAt = addDuration(reset.requestedAt, WAIT_MS);
   if (readyAt > context.clock.now()) return { status: 'waiting', needsApproval, readyAt };
