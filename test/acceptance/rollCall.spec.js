@@ -149,10 +149,14 @@ test('a car park shows who is inside, and its attendant records an exit', async 
 test('the list of absent members continues past its first page', async ({ backend, openApp }) => {
   const point = await createIdentificationClient(backend).createPoint();
   await point.importRoster(`${createRosterCsv(55)}\nLAST,Lương Hải Yến,`);
-  const page = await openApp(point.admin);
+  const page = await openApp(point.admin, {
+    // Chromium can withhold idle callbacks after a wheel event. Here it always does.
+    preparePage: (newPage) => newPage.addInitScript('window.requestIdleCallback = () => 1'),
+  });
   await openPoint(page, point.name);
   await getButton(page, 'Absent').click();
 
+  await expect(getRow(page, /TV\d+/).nth(30)).toBeAttached();
   await getRow(page, /TV\d+/).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
@@ -168,4 +172,21 @@ test('every tab and list of a point is in view on a narrow phone', async ({ back
   for (const name of ['QR code', 'Refused']) {
     await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
   }
+});
+
+test("the statement's Absent filter leads to the grid of those who did not come", async ({
+  backend,
+  openApp,
+}) => {
+  const point = await createIdentificationClient(backend).createPoint();
+  await point.addMember({ fullName: 'Vũ Hà' });
+  await point.addMember(point.admin);
+  await point.checkIn(point.admin);
+  const page = await openApp(point.admin);
+  await openPoint(page, point.name, 'Statement');
+  await getRow(page, 'All results').click();
+  await page.getByRole('radio', { name: 'Absent' }).click();
+
+  await expect(page.getByText('The attendance grid shows everyone')).toBeVisible();
+  expect(await downloadText(page, 'Attendance grid')).toMatch(/Vũ Hà,+Absent/);
 });

@@ -165,6 +165,14 @@ describe('entry and parking', () => {
     await assertRefused(point.checkIn(users[0]), 'notMember');
   });
 
+  test('shows no open stay once the point has another purpose', async () => {
+    const point = await createPoint({ purpose: 'entry' });
+    await checkIn(point, users[0]);
+    await point.update({ purpose: 'service' });
+    const preview = await users[0].call('resolveCheckIn', { payload: await point.getLiveCode() });
+    assert.deepEqual([preview.direction, preview.enteredAt], [null, null]);
+  });
+
   test('takes no attendance mark', async () => {
     const point = await createPoint({ purpose: 'entry' });
     const { id: memberId } = await point.addMember(users[0]);

@@ -121,3 +121,12 @@ describe('an identity-only card', () => {
     await assertRefused(stranger.sendRequest('unblockMemberCard', reference), 'permissionDenied');
   });
 });
+
+it('takes two spellings of a name as one person', async () => {
+  const classroom = await backend.createPoint();
+  const gate = await backend.createPoint({ admin: classroom.admin });
+  const { card } = await backend.createPupil(classroom, { fullName: 'Lê Thị Hoà' });
+  const reference = await addMember(gate, 'LÊ THỊ HÒA');
+  await backend.assignCard(gate.admin, reference, card);
+  assert.equal((await getCardSummary(reference)).id, card.uid);
+});

@@ -2,6 +2,7 @@ import { MAX_POINTS_PER_CARD } from '@tich/domain/card/limits';
 import { createAssignScope } from '@tich/domain/card/tapScopes';
 import { AppError } from '@tich/domain/errors';
 import { getAdministeredMember, getMemberPath } from '../identification/memberRecords.js';
+import { getNameKey } from '../identification/nameKey.js';
 import { acceptRequest } from '../requestService.js';
 import { getCardPath, isCardAdministrator } from './cardDirectory.js';
 import { releaseCard } from './cardRelease.js';
@@ -26,7 +27,7 @@ function writeSummaries(transaction, memberIdByPointId, card) {
 function isSamePerson(member, other) {
   const isCompatible = (field) =>
     !member[field] || !other[field] || member[field].toLowerCase() === other[field].toLowerCase();
-  return ['fullName', 'memberCode', 'phone'].every(isCompatible);
+  return getNameKey(member) === getNameKey(other) && ['memberCode', 'phone'].every(isCompatible);
 }
 
 /** Returns whether the active `card` already serves this person at the caller's points. */

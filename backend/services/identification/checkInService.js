@@ -28,11 +28,12 @@ export async function resolveCheckIn(context, { payload }) {
   const { id, name, address, purpose, requiresMatch } = point;
   const identity = { userId: context.user.id };
   const { member, visit } = await identifyPerson(context, context.store, id, identity);
+  const direction = chooseDirection(point, visit);
   return {
     point: { id, name, address, purpose, requiresMatch },
     serviceLevels: listAllowedServiceLevels(point, member),
-    direction: chooseDirection(point, visit),
-    enteredAt: isInside(visit) ? visit.createdAt : null,
+    direction,
+    enteredAt: direction === 'out' ? visit.createdAt : null,
     ticket: issueTicket(context, id, member?.id),
   };
 }

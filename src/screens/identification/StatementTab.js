@@ -1,6 +1,7 @@
 import { CHECK_IN_RESULTS } from '@tich/domain/identification';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner.js';
 import { Chip } from '../../components/Chip.js';
 import { ChipRow } from '../../components/ChipRow.js';
 import { DateRangePicker } from '../../components/DateRangePicker.js';
@@ -55,7 +56,10 @@ export function StatementTab({ point }) {
         />
         <MemberFilter pointId={point.id} value={member} onChange={setMember} />
       </ChipRow>
-      {query.data?.length > 0 && <ExportActions point={point} filters={filters} />}
+      {result === 'absent' && <Banner message={t('statement.absentHint')} />}
+      {(query.data?.length > 0 || result === 'absent') && (
+        <ExportActions point={point} filters={filters} />
+      )}
     </>
   );
   const empty = (

@@ -1,18 +1,9 @@
+import { getNameKey } from '../nameKey.js';
+
 const FIELD_NAMES = ['fullName', 'phone', 'memberCode'];
-const TONE_MARK_PATTERN = /(\u0300|\u0301|\u0303|\u0309|\u0323)(.*)/;
 
 const getCodeKey = ({ memberCode }) => memberCode?.toUpperCase();
 const getPhoneKey = ({ phone }) => phone;
-
-/** Ignores case, punctuation, and which vowel carries the tone mark: Hoà and Hòa are one name. */
-function getNameKey({ fullName }) {
-  const words =
-    fullName
-      .normalize('NFD')
-      .toLowerCase()
-      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return words.map((word) => word.replace(TONE_MARK_PATTERN, '$2$1')).join(' ');
-}
 
 /** Returns a function that lists the members who share a row's key. */
 function indexMembers(members, getKey) {
