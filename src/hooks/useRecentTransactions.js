@@ -1,8 +1,7 @@
 import { transactionsQuery } from '@tich/domain/queries/payment';
+import { RECENT_TRANSACTION_COUNT } from '@tich/domain/queries/statement';
 import { useLiveQuery } from './useLiveQuery.js';
 import { useSession } from './useSession.js';
-
-const RECENT_TRANSACTION_COUNT = 5;
 
 export function useRecentTransactions(options) {
   const { user } = useSession();

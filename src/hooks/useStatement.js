@@ -1,23 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { transactionsQuery } from '@tich/domain/queries/payment';
-import { OFFLINE_TRANSACTION_COUNT, STATEMENT_PAGE_SIZE } from '@tich/domain/queries/statement';
+import { STATEMENT_PAGE_SIZE } from '@tich/domain/queries/statement';
 import { createOfflineStatement } from '../utils/offlineStatement.js';
 import { useCallableQuery } from './useCallableQuery.js';
 import { useIsOnline } from './useIsOnline.js';
-import { useLiveQuery } from './useLiveQuery.js';
+import { useLatestTransactions } from './useLatestTransactions.js';
 import { usePagedQuery } from './usePagedQuery.js';
-import { useSession } from './useSession.js';
-
-/** Watches the transactions that are kept offline. A payment costs one read, not a refetch. */
-export function useLatestTransactions() {
-  const { user } = useSession();
-  return useLiveQuery(
-    transactionsQuery,
-    { ownerId: user.id },
-    { limit: OFFLINE_TRANSACTION_COUNT, persist: 'pinned', staleTime: 'static' },
-  );
-}
 
 /** Reads a statement while its screen is focused, and again whenever `changedAt` advances. */
 function useServerStatement(filter, changedAt) {

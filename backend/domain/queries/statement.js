@@ -1,5 +1,7 @@
 import { transactionsQuery } from './payment.js';
 
+export const RECENT_TRANSACTION_COUNT = 5;
+
 export const STATEMENT_PAGE_SIZE = 25;
 
 /** How many of a user's latest transactions the phone keeps, whether or not they were viewed. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState.js';
-import { useLatestTransactions } from '../../hooks/useStatement.js';
+import { useLatestTransactions } from '../../hooks/useLatestTransactions.js';
 
 /** Offers the transactions that the filter hides or, if there are none at all, a first payment. */
 export function EmptyStatement({ onClearFilter }) {

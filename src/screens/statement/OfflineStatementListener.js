@@ -1,7 +1,7 @@
-import { useLatestTransactions } from '../../hooks/useStatement.js';
+import { useLatestTransactionsSync } from '../../hooks/useLatestTransactions.js';
 
 /** Keeps the offline copy of the statements current, even if their tab is never opened. */
 export function OfflineStatementListener() {
-  useLatestTransactions();
+  useLatestTransactionsSync();
   return null;
 }
