@@ -1,6 +1,7 @@
 import { chooseShard } from '@tich/domain/shards';
 import { getDayKey } from '@tich/domain/time';
 import { increment } from '../../store/documents.js';
+import { releaseCardLimit } from '../card/cardLimitService.js';
 import { postJournalEntry } from '../ledgerService.js';
 import { recordTransaction } from '../transactionRecords.js';
 import { freezeWallet, listWallets } from '../walletService.js';
@@ -93,6 +94,7 @@ export async function reclaimCredit(context, transaction, { original, booking })
 
 /** Gives back a payout, with its fee, that the bank has reversed. */
 export async function restorePayout(context, transaction, { transfer, original, booking }) {
+  await releaseCardLimit(transaction, original);
   const wallet = await findOpenWallet(transaction, transfer);
   const amount = transfer.amount + transfer.fee;
   const reference = await postBankEntry(context, transaction, {

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@tich/domain/time';
+import { releaseCardLimit } from '../card/cardLimitService.js';
 import { postJournalEntry } from '../ledgerService.js';
 import {
   findOpenWallet,
@@ -22,7 +23,8 @@ function postHeldFunds(context, transaction, { transfer, booking }) {
   });
 }
 
-async function releaseHeldFunds(context, transaction, { transfer }) {
+async function releaseHeldFunds(context, transaction, { transfer, original }) {
+  await releaseCardLimit(transaction, original);
   const wallet = await findOpenWallet(transaction, transfer);
   const amount = transfer.amount + transfer.fee;
   await postJournalEntry(context, transaction, {

@@ -31,6 +31,17 @@ export function consumeCardLimit(context, transaction, { card, wallet, total }) 
   transaction.update(wallet.path, { cardSpending: { dayKey: getDayKey(now), amount } });
 }
 
+/** Undoes `consumeCardLimit` for `payment`, a transaction that the bank has refused or reversed. */
+export async function releaseCardLimit(transaction, payment) {
+  if (payment.authMethod !== 'cardBiometric') return;
+  const wallet = await transaction.get(`wallets/${payment.walletId}`);
+  const spentAmount = wallet ? getSpentToday(wallet, payment.createdAt) : 0;
+  if (spentAmount === 0) return;
+  transaction.update(wallet.path, {
+    'cardSpending.amount': Math.max(0, spentAmount - payment.amount - payment.fee),
+  });
+}
+
 export async function setCardLimits(context, transaction, { params }) {
   const card = await getOwnedCard(context, transaction, params.cardId);
   transaction.update(`wallets/${card.linkedAccount}`, { cardLimits: params.limits });
