@@ -1,6 +1,6 @@
 import { calculateFee } from '@tich/domain/fees';
 import { ownedCardsQuery } from '@tich/domain/queries/card';
-import { heldPaymentRequestsQuery, pointOrdersQuery } from '@tich/domain/queries/merchant';
+import { pointOrdersQuery } from '@tich/domain/queries/merchant';
 
 const COFFEE_LINES = [{ product: 'Cà phê đen', qty: 2, unitPrice: 15_000 }];
 
@@ -38,16 +38,18 @@ export async function requestCardApproval(backend) {
   await merchant.call('startCardPayment', { orderId, payload: card.printedQr });
 }
 
-export async function approveCardPayment({ neighbourhood, store }) {
-  const { payer } = neighbourhood.accounts;
-  const [request] = await store.query(
-    heldPaymentRequestsQuery,
-    { holderId: payer.uid },
-    { limit: 1 },
-  );
-  if (!request) throw new Error(`${payer.fullName} has no request to approve.`);
+async function getNewestPaymentRequest({ neighbourhood, store }) {
+  const definition = { collection: 'paymentRequests', orderBy: [['expiresAt', 'desc']] };
+  const [request] = await store.query(definition, {}, { limit: 1 });
+  const holder = Object.values(neighbourhood.accounts).find(({ uid }) => uid === request?.holderId);
+  if (!holder) throw new Error('No test login has a request to approve.');
+  return { request, holder };
+}
+
+export async function approveCardPayment(backend) {
+  const { request, holder } = await getNewestPaymentRequest(backend);
   const total = request.amount + calculateFee(request.amount, 'payment');
-  const { refusal } = await payer.sendRequest('approvePaymentRequest', {
+  const { refusal } = await holder.sendRequest('approvePaymentRequest', {
     paymentRequestId: request.id,
     total,
   });

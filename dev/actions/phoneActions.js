@@ -2,7 +2,7 @@ import { createBrowserLogin } from '../client/createBrowserLogin.js';
 import { TEST_LOGINS } from '../seed/neighbourhood.js';
 import { runAllJobs } from '../stack/jobTimer.js';
 
-const INBOX_MESSAGE_COUNT = 4;
+const INBOX_MESSAGE_COUNT = 2;
 
 export function listTestLogins({ neighbourhood }) {
   if (!neighbourhood) return [];

@@ -34,6 +34,8 @@ export function createRouter(stack) {
   const router = express();
 
   router.use(cors({ origin: true, maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
+  // The app's reachability probe accepts any status, but a browser logs a 404 as an error.
+  router.head('/', (_request, response) => response.sendStatus(204));
   router.get('/warmUp', async (_request, response) => {
     await Promise.all([context.store.get('baselineCounters/warmUp'), sleep(WARM_UP_DURATION_MS)]);
     response.sendStatus(204);

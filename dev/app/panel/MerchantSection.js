@@ -12,7 +12,7 @@ const ROW_BY_ACTION = {
   },
   payCafeOrder: { title: 'A customer pays the newest open order', actionLabel: 'Pay' },
   approveCardPayment: {
-    title: `${HOLDER_NAME} approves his card’s payment`,
+    title: 'The card’s holder approves the payment',
     actionLabel: 'Approve',
   },
   createCafeOrder: {

@@ -13,7 +13,7 @@ import { MerchantSection } from './MerchantSection.js';
 import { PhoneSection } from './PhoneSection.js';
 
 const SECTIONS_BY_TAB = {
-  Accounts: [AccountsSection, InboxSection],
+  Accounts: [InboxSection, AccountsSection],
   Scan: [CodesSection],
   Cards: [CardsSection, BiometricSection],
   Bank: [BankSection],

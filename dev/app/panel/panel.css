@@ -76,7 +76,7 @@
 :where(.workbench) [role='tab'] {
   flex: auto;
   min-height: 38px;
-  padding: 0 6px;
+  padding: 0 4px;
   background: none;
   color: var(--textMuted);
 }
