@@ -1,10 +1,7 @@
 import { findBank } from '@tich/domain/banks';
 import { parseQrPayload } from '@tich/domain/qr/parseQrPayload';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { CodeScanner } from '../../components/CodeScanner.js';
-import { Screen } from '../../components/Screen.js';
-import { radii } from '../../constants/theme.js';
+import { ScannerScreen } from '../../components/ScannerScreen.js';
 import { useToast } from '../../hooks/useToast.js';
 
 const ACCOUNT_SERVICE_CODES = ['QRIBFTTA', null];
@@ -23,10 +20,11 @@ export function ScanBankAccountScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t('link.scanTitle')} leading="close" backdrop="dark" isScrollable={false}>
-      <CodeScanner onScan={handleScan} hint={t('link.scanHint')} style={styles.scanner} />
-    </Screen>
+    <ScannerScreen
+      title={t('link.scanTitle')}
+      hint={t('link.scanHint')}
+      onScan={handleScan}
+      onClose={navigation.goBack}
+    />
   );
 }
-
-const styles = StyleSheet.create({ scanner: { borderRadius: radii.shell } });
