@@ -92,6 +92,10 @@ service cloud.firestore {
       allow list: if isUser(resource.data.holderId) && isPaged();
     }
 
+    match /merchantApprovals/{approvalId} {
+      allow list: if isUser(resource.data.holderId) && isPaged();
+    }
+
     function isAdminOf(point) {
       return hasRole('pointAdmin') && request.auth.uid in point.adminIds;
     }

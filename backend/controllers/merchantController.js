@@ -1,5 +1,6 @@
 import { createTillScope } from '@tich/domain/card/tapScopes';
 import {
+  approvalIdSchema,
   approvalParamsSchema,
   chargeCardParamsSchema,
   createOrderSchema,
@@ -11,11 +12,13 @@ import {
   refundParamsSchema,
   startCardPaymentSchema,
   takingsSchema,
+  totalTakingsSchema,
 } from '@tich/domain/schemas/merchant';
 import { expireOrdersJob } from '../jobs/expireOrdersJob.js';
 import { defineRequest } from '../middleware/authorizedRequest.js';
 import { defineCallable } from '../middleware/endpoint.js';
 import { BIOMETRIC_ENDPOINT } from '../services/biometric/endpointSettings.js';
+import { revokeMerchantApproval } from '../services/merchant/merchantApprovalService.js';
 import { cancelOrder, createOrder } from '../services/merchant/orderService.js';
 import {
   createPaymentPoint,
@@ -25,7 +28,11 @@ import {
   approvePaymentRequest,
   declinePaymentRequest,
 } from '../services/merchant/paymentRequestService.js';
-import { getPointSummary, getTakings } from '../services/merchant/pointSummaryService.js';
+import {
+  getPointSummary,
+  getTakings,
+  getTotalTakings,
+} from '../services/merchant/pointSummaryService.js';
 import { executeRefund } from '../services/merchant/refundService.js';
 import { chargeCard, startCardPayment } from '../services/merchant/tillService.js';
 
@@ -48,6 +55,12 @@ export const merchantController = {
     schema: takingsSchema,
     rateLimit: 'report',
     handle: getTakings,
+  }),
+  getTotalTakings: defineCallable({
+    role,
+    schema: totalTakingsSchema,
+    rateLimit: 'report',
+    handle: getTotalTakings,
   }),
   getPaymentPointSummary: defineCallable({
     role,
@@ -86,6 +99,10 @@ export const merchantController = {
   declinePaymentRequest: defineCallable({
     schema: paymentRequestIdSchema,
     handle: declinePaymentRequest,
+  }),
+  revokeMerchantApproval: defineCallable({
+    schema: approvalIdSchema,
+    handle: revokeMerchantApproval,
   }),
 
   refundPayment: defineRequest({ role, schema: refundParamsSchema, execute: executeRefund }),

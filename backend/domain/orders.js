@@ -8,6 +8,7 @@ export function calculateOrderTotal(lines) {
 
 /** Returns the status at `now`. An order expires on time, whether or not the job has stored that. */
 export function getOrderStatus(order, now) {
+  if (order.reversedAt) return 'reversed';
   return order.status === 'open' && order.expiresAt <= now ? 'expired' : order.status;
 }
 

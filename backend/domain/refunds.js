@@ -5,8 +5,8 @@ export function isPointReceipt({ type, status, pointId }) {
   return type === 'receive' && status === 'succeeded' && Boolean(pointId);
 }
 
-export function getRefundableAmount({ amount, refundedAmount = 0 }) {
-  return amount - refundedAmount;
+export function getRefundableAmount({ amount, refundedAmount = 0, reversedAt }) {
+  return reversedAt ? 0 : amount - refundedAmount;
 }
 
 /** Returns the error code that refuses a refund of `amount`, or null. */

@@ -10,9 +10,10 @@ const BADGE_BY_STATUS = {
   succeeded: { icon: 'check-bold', tone: 'success' },
   pending: { icon: 'clock-outline', tone: 'warning' },
   failed: { icon: 'close-thick', tone: 'error' },
+  reversed: { icon: 'undo-variant', tone: 'warning' },
 };
 
-/** The top of a receipt. `status` is a transaction's. */
+/** The top of a receipt. `status` is a transaction's, or `reversed`. */
 export function OutcomeHeader({ status, title, amount, name, detail }) {
   const { formatMoney } = useFormat();
   const badge = BADGE_BY_STATUS[status];

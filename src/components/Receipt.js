@@ -7,6 +7,7 @@ import { useFormat } from '../hooks/useFormat.js';
 import { useToast } from '../hooks/useToast.js';
 import { BankDetailRows } from '../screens/banking/BankDetailRows.js';
 import { formatReference } from '../utils/formatReference.js';
+import { getDisplayStatus } from '../utils/transactionStatus.js';
 import { Banner } from './Banner.js';
 import { Card } from './Card.js';
 import { DetailRow } from './DetailRow.js';
@@ -42,7 +43,8 @@ export function Receipt({ transaction, balance, ref }) {
   const { t } = useTranslation('payment');
   const { formatMoney, formatDateTime } = useFormat();
   const getErrorText = useErrorText();
-  const { status, type, direction, fee, note, authMethod, failureReason } = transaction;
+  const { type, direction, fee, note, authMethod, failureReason } = transaction;
+  const status = getDisplayStatus(transaction);
 
   return (
     <View ref={ref} collapsable={false} style={styles.receipt}>

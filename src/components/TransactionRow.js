@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { getDayKey } from '@tich/domain/time';
 import { CATEGORY_ICONS } from '../constants/icons.js';
 import { useFormat } from '../hooks/useFormat.js';
+import { getDisplayStatus } from '../utils/transactionStatus.js';
 import { AppText } from './AppText.js';
 import { ListRow } from './ListRow.js';
 
@@ -19,7 +20,7 @@ const ICON_BY_TYPE = {
 function getBadge({ status, direction, type, category }) {
   if (status === 'failed') return { icon: 'close', tone: 'error' };
   const icon = (type === 'payment' && CATEGORY_ICONS[category]) || ICON_BY_TYPE[type];
-  if (status === 'pending') return { icon, tone: 'warning' };
+  if (status !== 'succeeded') return { icon, tone: 'warning' };
   if (direction === 'in') return { icon, tone: 'success' };
   return { icon, tone: type === 'payment' ? 'accent' : 'primary' };
 }
@@ -28,7 +29,8 @@ function getBadge({ status, direction, type, category }) {
 export function TransactionRow({ transaction, onPress, showsDay = false, isAmountHidden = false }) {
   const { t } = useTranslation('payment');
   const { formatMoney, formatTime, formatDay } = useFormat();
-  const { status, direction, type, amount, fee, createdAt } = transaction;
+  const { direction, type, amount, fee, createdAt } = transaction;
+  const status = getDisplayStatus(transaction);
   const isFailed = status === 'failed';
   const change = direction === 'in' ? amount - fee : -(amount + fee);
   const isEarlierDay = showsDay && getDayKey(createdAt) !== getDayKey(Date.now());
@@ -52,7 +54,7 @@ export function TransactionRow({ transaction, onPress, showsDay = false, isAmoun
 
   return (
     <ListRow
-      {...getBadge(transaction)}
+      {...getBadge({ ...transaction, status })}
       title={transaction.counterparty}
       subtitle={
         <>

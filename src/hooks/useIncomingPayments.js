@@ -12,6 +12,7 @@ const MAX_PAYMENT_AGE_MS = 2 * MINUTE_MS;
 /** The queries that a payment changes and that have no listener of their own. */
 const DEPENDENT_QUERY_KEYS = [
   ['callable', 'getTakings'],
+  ['callable', 'getTotalTakings'],
   ['callable', 'getPaymentPointSummary'],
   ['pagedQuery', { collection: 'transactions' }],
   ['pagedQuery', { collection: 'orders' }],

@@ -4,6 +4,7 @@ import { pointOrdersQuery } from '@tich/domain/queries/merchant';
 import { useCallableMutation } from './useCallableMutation.js';
 import { useCountdown } from './useCountdown.js';
 import { useLiveDocument } from './useLiveDocument.js';
+import { useLiveQuery } from './useLiveQuery.js';
 import { usePagedQuery } from './usePagedQuery.js';
 import { useSession } from './useSession.js';
 
@@ -24,9 +25,19 @@ export function useCreateOrder() {
   });
 }
 
-export function usePointOrders({ pointId, status }) {
+export function usePointOrders(pointId) {
   const { user } = useSession();
-  return usePagedQuery(pointOrdersQuery, { ownerId: user.id, pointId, status }, { persist: true });
+  return usePagedQuery(pointOrdersQuery, { ownerId: user.id, pointId }, { persist: true });
+}
+
+/** Watches the point's open orders, which expiry and the merchant's other phones also change. */
+export function useOpenOrders(pointId) {
+  const { user } = useSession();
+  return useLiveQuery(
+    pointOrdersQuery,
+    { ownerId: user.id, pointId, status: 'open' },
+    { persist: true },
+  );
 }
 
 /** Returns the order's `status` and `remainingSeconds`, and renders again as they change. */

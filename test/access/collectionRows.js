@@ -37,7 +37,6 @@ const SERVER_ONLY_COLLECTIONS = [
   'credentials',
   'journalEntries',
   'memberKeys',
-  'merchantApprovals',
   'nameEnquiries',
   'oneTimeCodes',
   'phoneNumbers',
@@ -79,6 +78,7 @@ export const COLLECTION_ROWS = [
 
   createOwnedRow('orders', 'ownerId'),
   createOwnedRow('paymentRequests', 'holderId', { list: OWNER }),
+  createOwnedRow('merchantApprovals', 'holderId', { list: OWNER }),
   { collection: 'private', get: OWNER },
   ...[
     { variant: 'by owner', filter: selectOwned('ownerId'), list: OWNER },

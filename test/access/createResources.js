@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as scopes from '@tich/domain/card/tapScopes';
+import { heldPaymentRequestsQuery, merchantApprovalsQuery } from '@tich/domain/queries/merchant';
 import { DAY_MS, MINUTE_MS } from '@tich/domain/time';
 import { queueLinkRevocation } from '../../backend/services/banking/bankAccountService.js';
 import { routeCredit } from '../../backend/services/banking/bankPostings.js';
@@ -94,6 +95,9 @@ async function createMerchantResources(backend, { owner, merchant, printedQr }) 
   const [shop, otherShop] = [owner, merchant].map(openShop);
   await approveMerchant(shop, customer);
   await approveMerchant(otherShop, customer);
+  const listHeld = (query) => backend.store.query(query, { holderId: owner.uid }, { limit: 1 });
+  const listPaymentRequests = () => listHeld(heldPaymentRequestsQuery);
+  await approveMerchant(otherShop, { ...owner, printedQr, listPaymentRequests });
   const [receipt] = await backend.listTransactions(owner.uid, { pointId: owner.point.id });
   const { id: orderId } = await shop.createOrder({ amount: 20_000 });
   const { id: otherOrderId } = await otherShop.createOrder({ amount: 20_000 });
@@ -111,6 +115,7 @@ async function createMerchantResources(backend, { owner, merchant, printedQr }) 
     archivedPointId,
     clientRequestId,
     receiptId: receipt.id,
+    approvalId: (await listHeld(merchantApprovalsQuery))[0].id,
     paymentRequestId: (await backend.store.get(`orders/${otherOrderId}`)).paymentRequest.id,
     tillProof: await createTillProof(owner),
     otherTillProof: await createTillProof(merchant),

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getOrderStatus } from '@tich/domain/orders';
 import { listBankingDeletionBlockers } from '../../backend/services/banking/bankingDeletion.js';
+import { payUnclaimedFunds } from '../../backend/services/banking/unclaimedFundsService.js';
 import { auditLedger } from '../../backend/services/ledgerAuditService.js';
 import { freezeWallet } from '../../backend/services/walletService.js';
 import { assertRefused } from '../support/assertions.js';
@@ -10,6 +12,7 @@ import {
   createBankPayee,
   createIndebtedUser,
 } from '../support/bankFixtures.js';
+import { runOperatorCommand } from '../support/runOperatorCommand.js';
 import { startBankingBackend } from '../support/startBankingBackend.js';
 
 const backend = await startBankingBackend();
@@ -85,6 +88,18 @@ test("a reversal of a point's credit takes back what the merchant got, and cance
   assert.deepEqual(await getWalletState(walletId), { balance: 0, frozenBy: [], owedAmount: 0 });
 });
 
+test('an order whose transfer is reversed says so, and its code stays closed', async () => {
+  const merchant = await backend.createMerchant();
+  const { id } = await merchant.call('createOrder', { pointId: merchant.point.id, amount: 30_000 });
+  const { creditId } = await bank.sendIncomingTransfer({ accountNumber: id, amount: 30_000 });
+  await bank.reverseTransfer({ reference: creditId });
+  assert.equal(getOrderStatus(await store.get(`orders/${id}`), backend.clock.now()), 'reversed');
+  await assertRefused(
+    merchant.call('resolvePayee', { target: { type: 'order', orderId: id } }),
+    'orderReversed',
+  );
+});
+
 test('a reversed payout comes back with its fee, as a row that names the payment', async () => {
   const { user, payment } = await payOutWholeBalance();
   await bank.reverseTransfer(payment);
@@ -108,4 +123,25 @@ test('a reversed payout of a user without a wallet is held for the operator', as
   await bank.reverseTransfer(payment);
   const { ownerId, amount } = await store.get(`unclaimedFunds/${payment.reference}`);
   assert.deepEqual([ownerId, amount], [user.uid, 100_030]);
+});
+
+test('the operator pays held money to its owner, who has registered again, once', async () => {
+  const runFundsCommand = (...operands) =>
+    runOperatorCommand(backend, 'unclaimedFunds.js', operands);
+  const { user, payment } = await payOutWholeBalance();
+  const { reference } = payment;
+  await user.sendRequest('requestDeletion', {});
+  await bank.reverseTransfer(payment);
+  assert.match((await runFundsCommand('list')).stdout, new RegExp(`${reference}.*100030`));
+
+  const claimant = await backend.registerAccount();
+  const payClaimant = () => payUnclaimedFunds(context, { reference, userId: claimant.uid });
+  await assert.rejects(payClaimant, { code: 'notFound' });
+  const wallet = await claimant.call('createWallet', { kind: 'phone' });
+  assert.equal((await runFundsCommand('pay', reference, claimant.phone)).exitCode, 0);
+  await assert.rejects(payClaimant, { code: 'notFound' });
+
+  assert.equal(await backend.getBalance(wallet.id), 100_030);
+  const [{ type, moneyIn }] = await backend.listTransactions(claimant.uid);
+  assert.deepEqual([type, moneyIn], ['reversal', 100_030]);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { getDayKey, getDayStart } from '@tich/domain/time';
+import { DAY_MS, getDayKey, getDayStart } from '@tich/domain/time';
 import { assertLedgerBalanced, assertRefused } from '../support/assertions.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { startTestBackend } from '../support/startTestBackend.js';
@@ -52,6 +52,22 @@ test('a summary splits days at midnight in Vietnam, and its net equals the ledge
       { pointId: kiosk.id, gross: 8_000, count: 1 },
     ],
   );
+});
+
+test("the day's total covers every point of the merchant, and no other income", async () => {
+  const { merchant, payer, makeSale } = await createShop(backend);
+  const payTarget = (target, amount) => payer.pay({ walletId: payer.walletId, target, amount });
+  await makeSale();
+  backend.clock.advance(DAY_MS);
+  await makeSale({ amount: 12_000 });
+  const { id: pointId } = await merchant.call('createPaymentPoint', merchant.point);
+  await payTarget({ type: 'point', pointId }, 8_000);
+  await merchant.call('setPaymentPointStatus', { pointId, status: 'archived' });
+  await backend.bank.sendIncomingTransfer({ accountNumber: merchant.walletId, amount: 100_000 });
+  await (await createShop(backend)).makeSale();
+
+  const day = getDayKey(backend.clock.now());
+  assert.deepEqual(await merchant.call('getTotalTakings', { day }), { gross: 20_000, count: 2 });
 });
 
 test('a summary covers 1 to 92 days', async () => {

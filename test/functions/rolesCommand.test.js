@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { execaNode } from 'execa';
-import { createDevEnvironment } from '../../dev/backend/environment.js';
 import { DEFAULT_IDENTIFICATION_POINT } from '../../dev/client/createIdentificationClient.js';
 import { assertRefused } from '../support/assertions.js';
+import { runOperatorCommand } from '../support/runOperatorCommand.js';
 import { startTestBackend } from '../support/startTestBackend.js';
 
 let backend;
@@ -14,15 +13,7 @@ before(async () => {
 
 after(() => backend.stop());
 
-function runRolesCommand(...operands) {
-  const env = {
-    ...createDevEnvironment({ smsUrl: backend.sms.url, bankUrl: backend.bank.url }),
-    GCLOUD_PROJECT: backend.projectId,
-    FIREBASE_CONFIG: JSON.stringify({ projectId: backend.projectId }),
-  };
-  const scriptUrl = new URL('../../backend/scripts/roles.js', import.meta.url);
-  return execaNode(scriptUrl, operands, { env, reject: false, nodeOptions: [] });
-}
+const runRolesCommand = (...operands) => runOperatorCommand(backend, 'roles.js', operands);
 
 const readRequest = ({ uid }) => backend.store.get(`roleRequests/${uid}`);
 const sendRequest = (user) => user.call('requestAdminRole', { organization: 'Trường Hồ Gươm' });

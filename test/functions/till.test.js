@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { createTillScope } from '@tich/domain/card/tapScopes';
+import { cardApprovalsQuery } from '@tich/domain/queries/merchant';
 import { MINUTE_MS, SECOND_MS } from '@tich/domain/time';
 import { createBiometricClient } from '../../dev/client/createBiometricClient.js';
 import { assertLedgerBalanced, assertRefused } from '../support/assertions.js';
@@ -51,6 +52,24 @@ async function startTill(holderOptions) {
 }
 
 describe('a tap and a match', () => {
+  test('need a new approval once the holder, and nobody else, has revoked the last one', async () => {
+    const till = await startTill({ modality: MODALITY });
+    const { holder, merchant } = till;
+    await approveMerchant(till, holder);
+    const values = { holderId: holder.uid, cardId: holder.card.uid, walletId: holder.cardWalletId };
+    const [{ id: approvalId, point }] = await backend.store.query(cardApprovalsQuery, values, {
+      limit: 1,
+    });
+    assert.equal(point.name, merchant.point.name);
+
+    const order = await till.createOrder();
+    await merchant.call('revokeMerchantApproval', { approvalId });
+    assert.deepEqual(await till.touchCard(order), { nextStep: 'match' });
+    await holder.call('revokeMerchantApproval', { approvalId });
+    await assertRefused(till.chargeCard(order), 'approvalRequired');
+    assert.deepEqual(await till.touchCard(order), { nextStep: 'approval' });
+  });
+
   test("need the holder's approval once per merchant, and show the merchant no balance", async () => {
     const till = await startTill({ modality: MODALITY });
     const firstOrder = await till.createOrder();

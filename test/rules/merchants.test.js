@@ -113,10 +113,12 @@ test('only the owner reads orders, recent products and statements', async () => 
   }
 });
 
-test('only the holder lists payment requests, and nobody reads approvals', async () => {
+test('only the holder lists payment requests and approvals', async () => {
   await assertSucceeds(listWhere(holder, 'paymentRequests', 'holderId', 'holder'));
   await assertFails(listWhere(owner, 'paymentRequests', 'merchantId', 'owner'));
   await assertFails(getDoc(doc(owner, 'paymentRequests/request1')));
+  await assertSucceeds(listWhere(holder, 'merchantApprovals', 'holderId', 'holder'));
+  await assertFails(listWhere(owner, 'merchantApprovals', 'holderId', 'holder'));
   await assertFails(getDoc(doc(holder, 'merchantApprovals/approval1')));
 });
 

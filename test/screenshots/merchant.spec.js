@@ -1,5 +1,6 @@
 import { DAY_MS } from '@tich/domain/time';
 import { test } from '../acceptance/fixtures.js';
+import { openProfileLink } from '../support/browser/accountSteps.js';
 import {
   fillField,
   fillOrderLine,
@@ -9,7 +10,7 @@ import {
 } from '../support/browser/merchantSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createShop } from '../support/merchantFixtures.js';
-import { createCardHolder } from '../support/tillFixtures.js';
+import { approveMerchant, createCardHolder } from '../support/tillFixtures.js';
 import { captureScreen } from './captureScreen.js';
 import { captureWithText } from './captureWithText.js';
 
@@ -122,4 +123,29 @@ test('card payments', async ({ backend, openApp }) => {
   await scanner.getByRole('tab', { name: 'Scan' }).click();
   await scanner.scan(holder.printedQr);
   await captureWithText(scanner, 'charge-printed-card', 'Choose the point');
+});
+
+test('approved merchants', async ({ backend, openApp }) => {
+  const holder = await createCardHolder(backend);
+  await approveMerchant(await createShop(backend), holder);
+  const page = await openApp(holder);
+  await openProfileLink(page, 'Card & biometrics');
+  await pressButton(page, /^Approved stores/);
+  await captureWithText(page, 'approved-merchants', 'Approved on');
+  await pressButton(page, 'Remove Cà phê Góc Phố');
+  await pressButton(page, 'Remove');
+  await captureWithText(page, 'approved-merchants-empty', 'No approved stores');
+});
+
+test('reversed order', async ({ backend, openApp }) => {
+  const { merchant, createOrder } = await createShop(backend);
+  const { id: accountNumber, total: amount } = await createOrder();
+  const { creditId } = await backend.bank.sendIncomingTransfer({ accountNumber, amount });
+  await backend.bank.reverseTransfer({ reference: creditId });
+  const page = await openApp(merchant);
+  await openTill(page);
+  await captureWithText(page, 'till-reversed', 'Reversed');
+  await pressButton(page, 'Orders');
+  await pressButton(page, /^Order 0001/);
+  await captureWithText(page, 'order-reversed', 'so this order is unpaid');
 });

@@ -2,6 +2,7 @@ export const merchantErrorCodes = {
   orderExpired: 'failed-precondition',
   orderPaid: 'failed-precondition',
   orderCancelled: 'failed-precondition',
+  orderReversed: 'failed-precondition',
   tooManyOrderLines: 'invalid-argument',
   cardHasNoWallet: 'failed-precondition',
   approvalRequired: 'failed-precondition',

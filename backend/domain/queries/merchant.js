@@ -35,6 +35,12 @@ export const merchantApprovalsQuery = {
   where: { holderId: ['holderId', '=='] },
 };
 
+export const cardApprovalsQuery = {
+  collection: 'merchantApprovals',
+  where: { holderId: ['holderId', '=='], cardId: ['cardId', '=='], walletId: ['walletId', '=='] },
+  orderBy: [['approvedAt', 'desc']],
+};
+
 export const pointTotalsQuery = {
   collection: 'transactions',
   where: {
@@ -46,6 +52,19 @@ export const pointTotalsQuery = {
     before: ['createdAt', '<'],
   },
   sum: ['amount', 'fee'],
+};
+
+// Every id sorts after the empty `afterPointId`, and null does not, which leaves out transfers.
+export const totalTakingsQuery = {
+  collection: 'transactions',
+  where: {
+    ownerId: ['ownerId', '=='],
+    type: ['type', '=='],
+    afterPointId: ['pointId', '>'],
+    from: ['createdAt', '>='],
+    before: ['createdAt', '<'],
+  },
+  sum: ['amount'],
 };
 
 export const refundsQuery = {

@@ -60,6 +60,8 @@ export const startCardPaymentSchema = orderIdSchema
 
 export const paymentRequestIdSchema = z.object({ paymentRequestId: idSchema });
 
+export const approvalIdSchema = z.object({ approvalId: idSchema });
+
 // `total` is the amount with the payer's fee, as the screen showed it.
 export const chargeCardParamsSchema = orderIdSchema.extend({ total: z.int() });
 export const approvalParamsSchema = paymentRequestIdSchema.extend({ total: z.int() });
@@ -75,9 +77,10 @@ export const refundFieldsSchema = z.object({
 
 export const refundParamsSchema = refundFieldsSchema.extend({ transactionId: idSchema });
 
-export const takingsSchema = z.object({
+export const totalTakingsSchema = z.object({ day: dayKeySchema });
+
+export const takingsSchema = totalTakingsSchema.extend({
   pointIds: z.array(idSchema).max(MAX_TAKINGS_POINT_COUNT),
-  day: dayKeySchema,
 });
 
 export const pointSummarySchema = z

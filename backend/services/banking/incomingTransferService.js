@@ -2,6 +2,7 @@ import { describeBankAccount, getBankName } from '@tich/domain/bankAccounts';
 import { AppError } from '@tich/domain/errors';
 import { calculateFee } from '@tich/domain/fees';
 import { captureRefusal } from '../../utils/captureRefusal.js';
+import { markOrderReversed } from '../merchant/orderRecords.js';
 import { ROUTE_BY_KIND } from '../payees/payeeRoutes.js';
 import { recordTransaction } from '../transactionRecords.js';
 import { identifyVirtualAccount } from '../virtualAccounts.js';
@@ -87,6 +88,7 @@ async function reverseCredit(context, transaction, credit, { reversedAt }) {
   if (credit.transactionId) {
     const original = await transaction.get(`transactions/${credit.transactionId}`);
     await reclaimCredit(context, transaction, { original, booking });
+    if (original.orderId) await markOrderReversed(context, transaction, original.orderId);
   } else {
     const entry = { kind: 'reversal', booking, amount: -credit.amount };
     await postHeldCredit(context, transaction, entry);

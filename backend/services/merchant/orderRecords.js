@@ -5,6 +5,7 @@ const ERROR_CODE_BY_STATUS = {
   paid: 'orderPaid',
   expired: 'orderExpired',
   cancelled: 'orderCancelled',
+  reversed: 'orderReversed',
 };
 
 export const getOrderPath = (orderId) => `orders/${orderId}`;
@@ -39,4 +40,10 @@ export function withdrawPaymentRequest(transaction, order) {
 export function closeOrder(transaction, order, status, fields = {}) {
   withdrawPaymentRequest(transaction, order);
   transaction.update(order.path, { ...fields, status, paymentRequest: null });
+}
+
+/** Records that the bank took back the transfer that paid the order, unless its owner is deleted. */
+export async function markOrderReversed({ clock }, transaction, orderId) {
+  const order = await transaction.get(getOrderPath(orderId));
+  if (order) transaction.update(order.path, { reversedAt: clock.now() });
 }

@@ -5,14 +5,10 @@ import { createId } from '../../utils/ids.js';
 import { getCardPath } from '../card/cardDirectory.js';
 import { executePayment } from '../paymentService.js';
 import { refuseRequest } from '../requestService.js';
+import { recordMerchantApproval } from './merchantApprovalService.js';
 import { getOrderPath, getPaymentRequestPath, withdrawPaymentRequest } from './orderRecords.js';
 
 const PAYMENT_REQUEST_LIFETIME_MS = 3 * MINUTE_MS;
-
-/** The record that a card's holder has approved a merchant. Linking the card anew voids it. */
-export function getMerchantApprovalPath(card, merchantId) {
-  return `merchantApprovals/${card.id}_${card.linkedAccount}_${merchantId}`;
-}
 
 /**
  * Asks the holder of `card` to approve `order`, in place of any earlier request for it. Only the
@@ -70,7 +66,7 @@ export async function approvePaymentRequest(context, transaction, request) {
       `paymentRequestId must name an open request to user ${context.user.id}`,
     );
   }
-  const { cardId, walletId, orderId, amount, holderId, merchantId } = paymentRequest;
+  const { cardId, walletId, orderId, amount, holderId, merchantId, point } = paymentRequest;
   const card = await transaction.get(getCardPath(cardId));
   const payment = {
     ...request,
@@ -85,10 +81,7 @@ export async function approvePaymentRequest(context, transaction, request) {
   if (answer.refusal) {
     markDeclined(transaction, paymentRequest);
   } else {
-    transaction.set(getMerchantApprovalPath(card, merchantId), {
-      holderId,
-      approvedAt: context.clock.now(),
-    });
+    recordMerchantApproval(context, transaction, { card, merchantId, point });
   }
   return answer;
 }

@@ -1,5 +1,5 @@
-import { pointTotalsQuery } from '@tich/domain/queries/merchant';
-import { addDays, getDayStart, listDayKeys } from '@tich/domain/time';
+import { pointTotalsQuery, totalTakingsQuery } from '@tich/domain/queries/merchant';
+import { getDayBounds, listDayKeys } from '@tich/domain/time';
 import { getOwnedPoint } from './paymentPointService.js';
 
 // Totals are aggregated from the transactions when asked for. A running total would be a document
@@ -9,13 +9,12 @@ const RECEIPTS = { type: 'receive', direction: 'in' };
 const REFUNDS = { type: 'refund', direction: 'out' };
 const BANK_REVERSALS = { type: 'reversal', direction: 'out' };
 
-function sumTransactions({ store, user }, filter, { pointId, fromDay, toDay = fromDay }) {
+function sumTransactions({ store, user }, filter, { pointId, fromDay, toDay }) {
   return store.aggregate(pointTotalsQuery, {
     ...filter,
     ownerId: user.id,
     pointId,
-    from: getDayStart(fromDay),
-    before: getDayStart(addDays(toDay, 1)),
+    ...getDayBounds(fromDay, toDay),
   });
 }
 
@@ -35,6 +34,17 @@ export function getTakings(context, { pointIds, day }) {
       return { pointId, gross, count };
     }),
   );
+}
+
+/** Returns the `{ gross, count }` of `day` over all of the caller's points, archived ones included. */
+export async function getTotalTakings({ store, user }, { day }) {
+  const { amount, count } = await store.aggregate(totalTakingsQuery, {
+    ownerId: user.id,
+    type: RECEIPTS.type,
+    afterPointId: '',
+    ...getDayBounds(day),
+  });
+  return { gross: amount, count };
 }
 
 /** Returns the point's totals and its takings by day. `net` is what the wallet gained from it. */

@@ -6,18 +6,15 @@ import { inspectTap, verifyTap } from '../card/tapService.js';
 import { executePayment } from '../paymentService.js';
 import { enforceRateLimit } from '../rateLimitService.js';
 import { acceptRequest } from '../requestService.js';
+import { isMerchantApproved } from './merchantApprovalService.js';
 import { getOwnedOrder, requireOpenOrder } from './orderRecords.js';
 import { getOwnedPoint, requireActivePoint } from './paymentPointService.js';
-import { getMerchantApprovalPath, openPaymentRequest } from './paymentRequestService.js';
+import { openPaymentRequest } from './paymentRequestService.js';
 
 function requireCardWallet(card) {
   if (!card.linkedAccount)
     throw new AppError('cardHasNoWallet', 'card.linkedAccount must name a wallet');
   return card;
-}
-
-async function isMerchantApproved({ user }, reader, card) {
-  return (await reader.get(getMerchantApprovalPath(card, user.id))) !== null;
 }
 
 /** Returns the `card`, and the `reason` why its holder must approve, or null if a match will do. */

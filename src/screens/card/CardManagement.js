@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -8,6 +9,7 @@ import { useCardConfirmation } from './useCardConfirmation.js';
 /** The rare actions on a linked card. `onLink(replacedCardId)` links another one. */
 export function CardManagement({ card, onLink }) {
   const { t } = useTranslation('card');
+  const navigation = useNavigation();
   const confirmAction = useCardConfirmation(card);
   const { sendRequest, isSubmitting } = useToastedRequest('unlinkCard');
   const { last4 } = card;
@@ -28,6 +30,17 @@ export function CardManagement({ card, onLink }) {
     <>
       <SectionHeader title={t('manage.title')} />
       <Card isList>
+        <ListRow
+          icon="store-check-outline"
+          title={t('merchant:approvals.title')}
+          subtitle={t('merchant:approvals.subtitle')}
+          onPress={() =>
+            navigation.navigate('ApprovedMerchants', {
+              cardId: card.id,
+              walletId: card.linkedAccount,
+            })
+          }
+        />
         <ListRow
           icon="credit-card-plus-outline"
           title={t('link.another')}

@@ -38,6 +38,7 @@ export function ClosedOrderView({ title, query, status }) {
   const order = query.data;
   const { pointId, transactionId, lines } = order;
   const isPaid = status === 'paid';
+  const unpaidDetail = status === 'reversed' ? t('order.takenBack') : t('order.notPaid');
   const mode = lines.length > 0 ? 'lines' : 'amount';
 
   const footer = (
@@ -66,7 +67,7 @@ export function ClosedOrderView({ title, query, status }) {
         title={t(`order.statuses.${status}`)}
         amount={order.total}
         name={order.pointName}
-        detail={isPaid ? formatRecentTime(order.paidAt) : t('order.notPaid')}
+        detail={isPaid ? formatRecentTime(order.paidAt) : unpaidDetail}
       />
       {isPaid ? <OrderProceeds order={order} /> : <OrderLines lines={lines} />}
     </Screen>

@@ -9,7 +9,11 @@ import { StatusPill } from '../../components/StatusPill.js';
 import { CATEGORY_ICONS } from '../../constants/icons.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useOwnedPoints, useTodayTakings } from '../../hooks/usePaymentPoints.js';
+import {
+  useOwnedPoints,
+  useTodayTakings,
+  useTodayTotalTakings,
+} from '../../hooks/usePaymentPoints.js';
 import { useToast } from '../../hooks/useToast.js';
 import { useWallets } from '../../hooks/useWallets.js';
 import { TakingsCard } from './TakingsCard.js';
@@ -54,6 +58,7 @@ function PointListScreen({ navigation }) {
   const points = useOwnedPoints();
   const pointIds = points.data?.map(({ id }) => id) ?? [];
   const takings = useTodayTakings(pointIds);
+  const total = useTodayTotalTakings({ enabled: pointIds.length > 0 });
   const addAction = {
     icon: 'plus',
     label: t('points.add'),
@@ -68,7 +73,7 @@ function PointListScreen({ navigation }) {
     >
       <PagedList
         query={points}
-        header={pointIds.length > 0 && <TakingsCard query={takings} />}
+        header={pointIds.length > 0 && <TakingsCard takings={total.data} query={total} />}
         renderItem={(point) => (
           <PointRow
             point={point}

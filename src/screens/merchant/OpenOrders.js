@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { getOrderStatus } from '@tich/domain/orders';
 import { Card } from '../../components/Card.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
-import { usePointOrders } from '../../hooks/useOrders.js';
+import { useOpenOrders } from '../../hooks/useOrders.js';
 import { OrderRow } from './OrderRow.js';
 
 export function OpenOrders({ pointId }) {
   const { t } = useTranslation('merchant');
-  const { data = [] } = usePointOrders({ pointId, status: 'open' });
+  const { data = [] } = useOpenOrders(pointId);
   const orders = data.filter((order) => getOrderStatus(order, Date.now()) === 'open');
   if (orders.length === 0) return null;
   return (

@@ -11,6 +11,7 @@ const BADGE_BY_ORDER_STATUS = {
   paid: { icon: 'check-bold', tone: 'success', color: 'success' },
   expired: { icon: 'timer-off-outline', tone: 'neutral', color: 'textMuted' },
   cancelled: { icon: 'close', tone: 'error', color: 'error' },
+  reversed: { icon: 'undo-variant', tone: 'error', color: 'error' },
 };
 
 export function OrderRow({ order }) {

@@ -12,7 +12,7 @@ export function OrdersScreen({ route, navigation }) {
   const { t } = useTranslation('merchant');
   const { formatDay } = useFormat();
   const { pointId } = route.params;
-  const orders = usePointOrders({ pointId });
+  const orders = usePointOrders(pointId);
   const footer = usePaymentPoint(pointId).data?.status === 'active' && (
     <Button
       icon="plus"

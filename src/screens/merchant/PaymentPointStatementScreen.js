@@ -12,7 +12,11 @@ import { QueryState } from '../../components/QueryState.js';
 import { Screen } from '../../components/Screen.js';
 import { CATEGORY_ICONS } from '../../constants/icons.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useOwnedPoints, usePaymentPoint, usePointSummary } from '../../hooks/usePaymentPoints.js';
+import {
+  useAllOwnedPoints,
+  usePaymentPoint,
+  usePointSummary,
+} from '../../hooks/usePaymentPoints.js';
 import { createPointFilter, usePointTransactions } from '../../hooks/usePointTransactions.js';
 import { useStatementExport } from '../../hooks/useStatementExport.js';
 import { createPresetRange } from '../../utils/dateRanges.js';
@@ -21,8 +25,7 @@ import { PointTransactionRow } from './PointTransactionRow.js';
 
 function PointPicker({ point, onChange }) {
   const { t } = useTranslation('merchant');
-  const points = useOwnedPoints().data ?? [point];
-  const options = points.map(({ id, name, address, category }) => ({
+  const options = useAllOwnedPoints().map(({ id, name, address, category }) => ({
     value: id,
     label: name,
     description: address,

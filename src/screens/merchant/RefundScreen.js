@@ -86,9 +86,18 @@ function RefundForm({ payment, navigation }) {
     navigation.goBack();
   });
 
+  // A full refund costs more than the payment brought in, since the fee is not returned.
+  const depositAction = {
+    label: t('payment:home.actions.Deposit'),
+    onPress: () => navigation.navigate('Deposit', { walletId: payment.walletId }),
+  };
+
   const footer = (
     <>
-      <ErrorBanner error={refusal} />
+      <ErrorBanner
+        error={refusal}
+        action={refusal?.code === 'insufficientBalance' ? depositAction : undefined}
+      />
       <ConfirmButton
         label={t('refund.confirm', textValues)}
         isLoading={isSubmitting}

@@ -8,11 +8,10 @@ import { useFormat } from '../../hooks/useFormat.js';
 
 const UNKNOWN_AMOUNT = '— ₫';
 
-/** The sum of today's takings over the points in `query`, a result of `useTodayTakings`. */
-export function TakingsCard({ query }) {
+/** `takings` is today's `{ gross, count }`, once `query` has loaded it. */
+export function TakingsCard({ takings, query }) {
   const { t } = useTranslation('merchant');
   const { formatMoney } = useFormat();
-  const sumField = (field) => query.data.reduce((total, takings) => total + takings[field], 0);
   return (
     <>
       <GradientCard kind="business" style={styles.card}>
@@ -20,10 +19,10 @@ export function TakingsCard({ query }) {
           {t('takings.title')}
         </AppText>
         <FittedText variant="balance" color="onDark" align="left">
-          {query.data ? formatMoney(sumField('gross')) : UNKNOWN_AMOUNT}
+          {takings ? formatMoney(takings.gross) : UNKNOWN_AMOUNT}
         </FittedText>
         <AppText variant="caption" color="onDark">
-          {query.data ? t('takings.count', { count: sumField('count') }) : ' '}
+          {takings ? t('takings.count', { count: takings.count }) : ' '}
         </AppText>
       </GradientCard>
       <ErrorBanner

@@ -83,7 +83,7 @@ export function TillScreen({ route, navigation }) {
           {!isActive && (
             <Banner tone="warning" icon="archive-outline" message={t('point.archivedNotice')} />
           )}
-          <TakingsCard query={takings} />
+          <TakingsCard takings={takings.data?.[0]} query={takings} />
           <ShortcutRow shortcuts={shortcuts} />
           {isActive && <SpeechSwitch />}
           {isActive && <OpenOrders pointId={pointId} />}

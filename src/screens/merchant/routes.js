@@ -1,3 +1,4 @@
+import { ApprovedMerchantsScreen } from './ApprovedMerchantsScreen.js';
 import { ChargePrintedCardScreen } from './ChargePrintedCardScreen.js';
 import { MyPointsScreen } from './MyPointsScreen.js';
 import { NewOrderScreen } from './NewOrderScreen.js';
@@ -11,6 +12,7 @@ import { ScanPrintedCardScreen } from './ScanPrintedCardScreen.js';
 import { TillScreen } from './TillScreen.js';
 
 export const merchantRoutes = [
+  { name: 'ApprovedMerchants', component: ApprovedMerchantsScreen },
   { name: 'ChargePrintedCard', component: ChargePrintedCardScreen },
   { name: 'MyPoints', component: MyPointsScreen },
   { name: 'NewOrder', component: NewOrderScreen },

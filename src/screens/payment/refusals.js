@@ -9,6 +9,7 @@ const UNPAYABLE_CODES = [
   'orderExpired',
   'orderPaid',
   'orderCancelled',
+  'orderReversed',
   'pointArchived',
   'payeeClosed',
   'payeeNotFound',

@@ -1,20 +1,11 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionPicker } from '../../components/OptionPicker.js';
 import { CATEGORY_ICONS } from '../../constants/icons.js';
-import { useOwnedPoints } from '../../hooks/usePaymentPoints.js';
+import { useAllOwnedPoints } from '../../hooks/usePaymentPoints.js';
 import { useWalletOptions } from '../../hooks/useWalletOptions.js';
 import { useWallets } from '../../hooks/useWallets.js';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 10;
-
-function useAllOwnedPoints() {
-  const { data: points = [], hasNextPage, isFetching, isError, fetchNextPage } = useOwnedPoints();
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return points;
-}
 
 /** Chooses all wallets, one wallet, or one of the user's own payment points. */
 export function SourcePicker({ walletId, pointId, onChange }) {

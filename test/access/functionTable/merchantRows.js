@@ -29,6 +29,12 @@ export const merchantRows = [
     emptyAnswer: ({ owner }) => [{ pointId: owner.point.id, gross: 0, count: 0 }],
   },
   {
+    name: 'getTotalTakings',
+    input: () => ({ day: DAY }),
+    rateLimits: ['report'],
+    expected: allowOwnerWithRole({ merchant: OWN_DATA }),
+  },
+  {
     name: 'getPaymentPointSummary',
     input: ({ owner }) => ({ pointId: owner.point.id, fromDay: DAY, toDay: DAY }),
     rateLimits: ['report'],
@@ -76,6 +82,11 @@ export const merchantRows = [
   {
     name: 'declinePaymentRequest',
     input: ({ paymentRequestId }) => ({ paymentRequestId }),
+    expected: allowOwner(OWN_DATA),
+  },
+  {
+    name: 'revokeMerchantApproval',
+    input: ({ approvalId }) => ({ approvalId }),
     expected: allowOwner(OWN_DATA),
   },
   {

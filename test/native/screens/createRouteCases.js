@@ -11,6 +11,7 @@ async function createPayerParams(backend, { accounts, points, identificationPoin
   const { last4, printedQr } = await backend.store.get(`cards/${cards.friend.uid}`);
   return {
     ...assignToRoutes(['CardLimits', 'MoveMoney'], { walletId }),
+    ApprovedMerchants: { cardId: cards.linked.uid, walletId },
     CardCode: { payload: printedQr },
     CardFace: { last4, printedQr },
     CheckInResult: { answer: await classroom.checkIn(payer), pointName: classroom.name },
