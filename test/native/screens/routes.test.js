@@ -1,7 +1,8 @@
 // First, so that its mocks are registered before any screen loads.
 import { fixture, launchApp, navigation, waitUntilLoaded } from './productionApp.js';
-import { cleanup, screen } from '@testing-library/react-native/pure';
+import { cleanup, fireEvent, screen } from '@testing-library/react-native/pure';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import card from '../../../src/i18n/en/card.json';
 import common from '../../../src/i18n/en/common.json';
 import { stackRoutes, tabRoutes } from '../../../src/navigation/routes.js';
 import { accountRoutes } from '../../../src/screens/account/routes.js';
@@ -57,3 +58,19 @@ test.each([...signedInCases, ...signedOutCases])(
     expect(consoleError).not.toHaveBeenCalled();
   },
 );
+
+if (Platform.OS === 'android') {
+  test("the back button closes the reader's scanner, and asks for no PIN", async () => {
+    const { name, role, params } = signedInCases.find((route) => route.name === 'CardReader');
+    await launchApp(role);
+    navigation.navigate(name, params);
+    await waitUntilLoaded();
+    fireEvent.press(screen.getByRole('button', { name: card.reader.scanCode }));
+    await waitUntilLoaded();
+    expect(screen.queryByText(card.reader.scanHint)).not.toBeNull();
+
+    DeviceEventEmitter.emit('hardwareBackPress');
+    await waitUntilLoaded();
+    expect(screen.queryByRole('button', { name: card.reader.scanCode })).not.toBeNull();
+  });
+}
