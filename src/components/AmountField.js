@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, sizes, spacing, typography } from '../constants/theme.js';
 import { useAmountInput } from '../hooks/useAmountInput.js';
 import { useFormat } from '../hooks/useFormat.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { CURRENCY_SYMBOL } from '../utils/format.js';
 import { AppText } from './AppText.js';
 import { Chip } from './Chip.js';
@@ -12,6 +13,7 @@ import { fieldStyles } from './fieldStyles.js';
 
 const MAX_FULL_SIZE_LENGTH = 9;
 const REDUCED_FONT_SIZE = 28;
+const MAX_COMPACT_PRESET_COUNT = 3;
 const SYMBOL_WIDTH = 36;
 const CURRENCY_CODE_WIDTH = 56;
 
@@ -35,6 +37,7 @@ export function AmountField({
   const { formatNumber } = useFormat();
   const dongInput = useAmountInput(value, onChange);
   const { text, handleChangeText, inputProps } = input ?? dongInput;
+  const visiblePresets = useIsCompact() ? presets.slice(0, MAX_COMPACT_PRESET_COUNT) : presets;
   const labelText = label ?? t('fields.amount');
   const sizeStyle = text.length > MAX_FULL_SIZE_LENGTH && { fontSize: REDUCED_FONT_SIZE };
 
@@ -80,7 +83,7 @@ export function AmountField({
       </FieldFrame>
       {!isReadOnly && presets.length > 0 && (
         <ChipRow isWrapping style={styles.presets}>
-          {presets.map((preset) => (
+          {visiblePresets.map((preset) => (
             <Chip
               key={preset}
               label={formatNumber(preset)}

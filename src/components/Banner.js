@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, tones } from '../constants/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -13,7 +14,9 @@ const ICON_BY_TONE = {
 
 export function Banner({ message, tone = 'primary', icon, action }) {
   const { foreground: color, background } = tones[tone];
-  useAnnouncement(tone in ICON_BY_TONE && message);
+  const isStacked = useIsCompact();
+  const isOutcome = tone in ICON_BY_TONE;
+  useAnnouncement(isOutcome && message);
 
   return (
     <View
@@ -25,16 +28,28 @@ export function Banner({ message, tone = 'primary', icon, action }) {
         size={20}
         style={{ color }}
       />
-      <AppText variant="label" style={[styles.message, { color }]}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" align="right" style={[styles.actionLabel, { color }]}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={[styles.body, !isStacked && styles.inlineBody]}>
+        <AppText
+          variant={isOutcome ? 'label' : 'caption'}
+          style={[styles.message, !isStacked && styles.inlineMessage, { color }]}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable
+            onPress={() => action.onPress()}
+            style={[styles.action, isStacked ? styles.stackedAction : styles.inlineAction]}
+          >
+            <AppText
+              variant="label"
+              align={isStacked ? 'left' : 'right'}
+              style={[styles.actionLabel, { color }]}
+            >
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -47,12 +62,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  body: { flex: 1 },
+  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  message: { paddingVertical: 14 },
+  inlineMessage: { flex: 1 },
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    maxWidth: '35%',
     justifyContent: 'center',
   },
+  inlineAction: { maxWidth: '35%' },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -spacing.xl },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../constants/theme.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
@@ -13,6 +14,7 @@ export function Chip({
   onPress,
   ...touchableProps
 }) {
+  const isCompact = useIsCompact();
   const color = isSelected ? 'onDark' : 'primary';
   // Browsers announce a toggle button from aria-pressed, and phones from accessibilityState.
   const toggleProps = { 'aria-pressed': isSelected, accessibilityState: { selected: isSelected } };
@@ -24,7 +26,12 @@ export function Chip({
       {...touchableProps}
     >
       <View
-        style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selected]}
+        style={[
+          styles.chip,
+          isCompact && styles.compact,
+          isStretched && styles.stretchedChip,
+          isSelected && styles.selected,
+        ]}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -57,6 +64,7 @@ const styles = StyleSheet.create({
   },
   stretchedTarget: { flexGrow: 1, maxWidth: '45%' },
   stretchedChip: { paddingHorizontal: spacing.xs },
+  compact: { paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1, fontSize: 12 },
 });

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../constants/theme.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { AppText } from './AppText.js';
 
 /** A label and its value. The value drops below the label when both do not fit on a line. */
 export function DetailRow({ label, value, isTotal = false, valueColor, trailing }) {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.row}>
       <View accessible style={styles.texts}>
@@ -18,7 +20,7 @@ export function DetailRow({ label, value, isTotal = false, valueColor, trailing 
           variant={isTotal ? 'header' : 'bodyStrong'}
           color={valueColor}
           align="right"
-          style={styles.value}
+          style={[styles.value, isCompact && !isTotal && styles.compactValue]}
         >
           {value}
         </AppText>
@@ -45,4 +47,5 @@ const styles = StyleSheet.create({
   },
   label: { maxWidth: '100%', fontSize: 14 },
   value: { maxWidth: '100%', flexGrow: 1 },
+  compactValue: { fontSize: 14 },
 });

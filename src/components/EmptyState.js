@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   texts: { gap: spacing.sm, width: '100%', maxWidth: 340 },
-  action: { maxWidth: '100%', paddingHorizontal: spacing.xl },
+  action: { minWidth: 160, maxWidth: '100%', paddingHorizontal: spacing.xl },
 });

@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../constants/theme.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { IconBadge } from './IconBadge.js';
 import { Touchable } from './Touchable.js';
 
-/** A row of a list. It shows a chevron when it can be pressed and has nothing else at its end. */
+/**
+ * A row of a list. It shows a chevron when it can be pressed and has nothing else at its end. In
+ * the compact layout `value` shares the title's line, so that `subtitle` has the full width.
+ */
 export function ListRow({
   icon,
   tone,
@@ -20,27 +24,38 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !value && !trailing,
   ...touchableProps
 }) {
+  const isCompact = useIsCompact();
+  const rowStyle = [styles.row, isCompact && styles.compactRow];
+  const valueText = Boolean(value) && (
+    <AppText
+      variant="bodyStrong"
+      color={valueColor}
+      align="right"
+      style={!isCompact && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <>
       {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" color={titleColor} numberOfLines={3} style={styles.title}>
+            {title}
+          </AppText>
+          {isCompact && valueText}
+        </View>
         {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
       </View>
-      {Boolean(value) && (
-        <AppText variant="bodyStrong" color={valueColor} align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isCompact && valueText}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textMuted" style={styles.chevron} />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={() => onPress()} style={styles.row} {...touchableProps}>
+    <Touchable onPress={() => onPress()} style={rowStyle} {...touchableProps}>
       {content}
     </Touchable>
   );
@@ -54,7 +69,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: 10,
   },
+  compactRow: { gap: spacing.sm },
   texts: { flex: 1 },
+  // A long value wraps below the title instead of narrowing it.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   value: { maxWidth: '50%' },
   chevron: { marginHorizontal: -spacing.xs },
 });

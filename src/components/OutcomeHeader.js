@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useFormat } from '../hooks/useFormat.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { AppText } from './AppText.js';
 import { FittedText } from './FittedText.js';
 import { IconBadge } from './IconBadge.js';
@@ -16,11 +17,12 @@ const BADGE_BY_STATUS = {
 /** The top of a receipt. `status` is a transaction's, or `reversed`. */
 export function OutcomeHeader({ status, title, amount, name, detail }) {
   const { formatMoney } = useFormat();
+  const isCompact = useIsCompact();
   const badge = BADGE_BY_STATUS[status];
   useAnnouncement(title);
   return (
     <View style={styles.header}>
-      <IconBadge {...badge} size={88} />
+      <IconBadge {...badge} size={isCompact ? 64 : 88} />
       <AppText
         role="heading"
         aria-level={2}

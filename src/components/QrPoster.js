@@ -5,6 +5,9 @@ import { AppText } from './AppText.js';
 import { Logo } from './Logo.js';
 import { QrCode } from './QrCode.js';
 
+// A longer title in the large variant would push the code off a small screen.
+const MAX_LARGE_TITLE_LENGTH = 18;
+
 /** A code with its owner's name, laid out to be printed or shared. `ref` is for useImageExport. */
 export function QrPoster({ title, subtitle, payload, caption, ref, children }) {
   const { t } = useTranslation();
@@ -17,7 +20,10 @@ export function QrPoster({ title, subtitle, payload, caption, ref, children }) {
         </AppText>
       </View>
       <View style={styles.body}>
-        <AppText variant="title" align="center">
+        <AppText
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'header' : 'title'}
+          align="center"
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -50,9 +56,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    padding: spacing.md,
     backgroundColor: colors.primary,
   },
-  body: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  body: { gap: spacing.xs, padding: spacing.lg },
   stripe: { height: spacing.sm, backgroundColor: colors.accent },
 });

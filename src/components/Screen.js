@@ -9,6 +9,7 @@ import { colors, columnStyle, radii, shadows, sizes, spacing } from '../constant
 import { ContentInsetContext } from '../context/ContentInsetContext.js';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll.js';
 import { useKeyboardHeight } from '../hooks/useKeyboardHeight.js';
+import { FooterFade } from './FooterFade.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
@@ -85,7 +86,13 @@ export function Screen({
             <View style={[styles.fill, contentStyle]}>{children}</View>
           )}
         </ContentInsetContext>
-        {footer && <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>}
+        {isInTab && !footer && <FooterFade style={{ bottom: 0, height: bottomInset }} />}
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+            {!backdrop && <FooterFade style={styles.footerFade} />}
+            {footer}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -101,6 +108,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   content: { ...columnStyle, flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  footerFade: { top: -spacing.md, height: spacing.xl },
   footer: {
     ...columnStyle,
     gap: spacing.sm,

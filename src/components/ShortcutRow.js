@@ -1,19 +1,23 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../constants/theme.js';
+import { useIsCompact } from '../hooks/useIsCompact.js';
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
 import { IconBadge } from './IconBadge.js';
 import { Touchable } from './Touchable.js';
 
 // Below this window width, in points at normal text size, five labels would touch.
-const MIN_SINGLE_ROW_WIDTH = 350;
+const MIN_SINGLE_ROW_WIDTH = 300;
 const WRAPPED_COLUMN_COUNT = 3;
 
 /** A card of round buttons. Each of `shortcuts` is `{ icon, label, onPress, isDisabled }`. */
 export function ShortcutRow({ shortcuts }) {
   const { width, fontScale } = useWindowDimensions();
+  const denseVariant = useIsCompact() ? 'micro' : 'tiny';
   const maxColumnCount = width / fontScale < MIN_SINGLE_ROW_WIDTH ? WRAPPED_COLUMN_COUNT : Infinity;
-  const columnWidth = `${Math.floor(100 / Math.min(shortcuts.length, maxColumnCount))}%`;
+  const columnCount = Math.min(shortcuts.length, maxColumnCount);
+  const columnWidth = `${Math.floor(100 / columnCount)}%`;
+  const isDense = columnCount > WRAPPED_COLUMN_COUNT;
   return (
     <Card style={styles.card}>
       {shortcuts.map(({ icon, label, onPress, isDisabled }) => (
@@ -25,8 +29,9 @@ export function ShortcutRow({ shortcuts }) {
         >
           <IconBadge icon={icon} tone="accent" size={46} />
           <AppText
-            variant={shortcuts.length > WRAPPED_COLUMN_COUNT ? 'tiny' : 'label'}
+            variant={isDense ? denseVariant : 'label'}
             align="center"
+            style={!isDense && styles.label}
           >
             {label}
           </AppText>
@@ -46,4 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   shortcut: { alignItems: 'center', gap: 6 },
+  label: { paddingHorizontal: spacing.xs },
 });

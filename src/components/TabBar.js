@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, columnStyle, fonts, radii, shadows, sizes, spacing } from '../constants/theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -8,6 +8,7 @@ import { Touchable } from './Touchable.js';
 const SCAN_ROUTE_NAME = 'Scan';
 const SCAN_BUTTON_SIZE = 60;
 const LABEL_WIDTH = 70;
+const MIN_WIDTH_FOR_REGULAR_LABELS = 360;
 
 const ICON_BY_ROUTE_NAME = {
   Home: 'home-variant',
@@ -18,6 +19,7 @@ const ICON_BY_ROUTE_NAME = {
 
 function Tab({ routeName, isSelected, onPress }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const label = t(`tabs.${routeName}`);
   const tabProps = { role: 'tab', 'aria-label': label, 'aria-selected': isSelected, onPress };
   if (routeName === SCAN_ROUTE_NAME) {
@@ -32,7 +34,7 @@ function Tab({ routeName, isSelected, onPress }) {
     <Touchable {...tabProps} style={styles.tab}>
       <Icon name={ICON_BY_ROUTE_NAME[routeName]} size={24} color={color} />
       <AppText
-        variant="tiny"
+        variant={width < MIN_WIDTH_FOR_REGULAR_LABELS ? 'micro' : 'tiny'}
         color={color}
         numberOfLines={1}
         allowFontScaling={false}

@@ -40,13 +40,22 @@ export const gradients = {
   phone: ['#1B2B5B', '#3A4C96'],
   card: ['#A3173B', '#D92D55'],
   business: ['#264653', '#1F7A70'],
+  footerFade: [`${colors.background}00`, colors.background, colors.background],
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { shell: 24, dialog: 20, card: 16, small: 8, pill: 999 };
 
-export const sizes = { control: 54, touchTarget: 44, header: 56, tabBar: 64, column: 560 };
+export const sizes = {
+  control: 54,
+  touchTarget: 44,
+  badge: 42,
+  compactBadge: 36,
+  header: 56,
+  tabBar: 64,
+  column: 560,
+};
 
 export const shadows = {
   card: { boxShadow: '0 1px 4px rgba(27, 43, 91, 0.08)' },
@@ -75,6 +84,7 @@ export const typography = {
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 19 },
   tiny: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 15 },
+  micro: { fontFamily: fonts.semiBold, fontSize: 10, lineHeight: 15 },
 };
 
 /** Centres content in a column on a wide window. */

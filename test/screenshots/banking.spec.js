@@ -9,6 +9,7 @@ import {
   openBankAccounts,
   pressButton,
 } from '../support/browser/bankingSteps.js';
+import { captureDialog } from './captureDialog.js';
 import { captureScreen } from './captureScreen.js';
 import { captureWithText } from './captureWithText.js';
 
@@ -38,8 +39,8 @@ test('bank accounts', async ({ backend, openApp }) => {
   backend.bank.setBehavior({ accountNumber, transfer: 'slow' });
   await user.sendRequest('withdraw', { walletId: user.walletId, bankAccountId, amount: 50_000 });
   await captureWithText(page, 'accounts', 'Transfer pending');
-  await pressButton(page, /^Delete Vietcombank/);
-  await captureWithText(page, 'accounts-delete', 'You can link it again later.');
+  const deleteButton = page.getByRole('button', { name: /^Delete Vietcombank/ });
+  await captureDialog(page, 'accounts-delete', deleteButton);
 });
 
 test('deposit and withdraw', async ({ backend, openApp }) => {

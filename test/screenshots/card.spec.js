@@ -1,3 +1,4 @@
+import { createCardPayload } from '@tich/domain/qr/tichCodes';
 import { CardEmulator } from '../../dev/standIns/card/CardEmulator.js';
 import { test } from '../acceptance/fixtures.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
@@ -8,9 +9,10 @@ import {
   openPoint,
   openReader,
 } from '../support/browser/cardSteps.js';
-import { getAmountField, getButton } from '../support/browser/paymentSteps.js';
+import { getAmountField, getButton, scanCode } from '../support/browser/paymentSteps.js';
 import { touchCard, touchForeignTag } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
+import { captureDialog } from './captureDialog.js';
 import { captureScreen } from './captureScreen.js';
 import { captureWithText } from './captureWithText.js';
 
@@ -45,6 +47,9 @@ test('Touch card', async ({ backend, openApp }) => {
 test('Card & biometrics', async ({ backend, openApp }) => {
   const card = await createCardFactories(backend).issueCard();
   const page = await openApp(await backend.createUser({ balance: 1_250_000 }));
+  await scanCode(page, createCardPayload({ token: 'unknown' }));
+  await captureWithText(page, 'card-code-unknown', 'That did not work');
+  await page.reload();
   await openProfileLink(page, 'Card & biometrics');
   await captureWithText(page, 'card-none', 'Link a card');
   await getButton(page, 'Link a card').click();
@@ -62,8 +67,7 @@ test('Card & biometrics', async ({ backend, openApp }) => {
   await captureWithText(page, 'card-linked', 'Manage card', { height: 1200 });
   await getRow(page, 'Block card').click();
   await captureWithText(page, 'card-blocked', 'Unblock card');
-  await getRow(page, 'Unlink card').click();
-  await captureWithText(page, 'card-unlink', 'Its money moves');
+  await captureDialog(page, 'card-unlink', getRow(page, 'Unlink card'));
 });
 
 test('Issue cards', async ({ backend, openApp }) => {

@@ -8,9 +8,11 @@ import {
   openTill,
   pressButton,
 } from '../support/browser/merchantSteps.js';
+import { getButton } from '../support/browser/paymentSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { approveMerchant, createCardHolder } from '../support/tillFixtures.js';
+import { captureDialog } from './captureDialog.js';
 import { captureScreen } from './captureScreen.js';
 import { captureWithText } from './captureWithText.js';
 
@@ -45,8 +47,7 @@ test('points', async ({ backend, openApp }) => {
   await captureWithText(page, 'poster', 'Scan with Tích or any bank app');
   await pressButton(page, 'Back');
   await pressButton(page, 'Edit point');
-  await pressButton(page, 'Archive point');
-  await captureWithText(page, 'archive-question', 'you can restore it');
+  await captureDialog(page, 'archive-question', getButton(page, 'Archive point'));
   await pressButton(page, 'Archive');
   await captureWithText(page, 'till-archived', 'This point is archived');
 });

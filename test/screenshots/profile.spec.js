@@ -2,6 +2,7 @@ import { test } from '../acceptance/fixtures.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
 import { getButton, openTab } from '../support/browser/paymentSteps.js';
 import { registerOtherDevice } from '../support/registerOtherDevice.js';
+import { captureDialog } from './captureDialog.js';
 import { captureWithText } from './captureWithText.js';
 
 test('Profile', async ({ backend, openApp }) => {
@@ -15,6 +16,7 @@ test('Profile', async ({ backend, openApp }) => {
   for (const [name, linkName, text] of [
     ['name', user.fullName, 'Full name'],
     ['change-pin', 'Change PIN', 'Choose a new PIN'],
+    ['reset-pin', 'Forgot your PIN', 'A reset takes 24 hours'],
     ['devices', 'Signed-in devices', 'Galaxy S26'],
     ['freeze', 'Freeze a wallet', 'Freeze this wallet'],
     ['fees', 'Fees and limits', 'Each transaction'],
@@ -32,8 +34,7 @@ test('deletion', async ({ backend, openApp }) => {
   const page = await openApp(user);
   await openProfileLink(page, 'Delete account');
   await captureWithText(page, 'deletion', 'To do first');
-  await getButton(page, 'Request deletion').click();
-  await captureWithText(page, 'deletion-question', 'Delete your account?');
+  await captureDialog(page, 'deletion-question', getButton(page, 'Request deletion'));
 
   await user.sendRequest('requestDeletion', {});
   await backend.call('requestPinReset', {}, await backend.verifyPhone(user.phone));

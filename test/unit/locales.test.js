@@ -118,3 +118,11 @@ for (const [language, files] of Object.entries(filesByLanguage)) {
     );
   });
 }
+
+test('a Vietnamese open syllable has its tone mark on the first vowel: khóa, not khoá', () => {
+  const secondVowelTone = /(o[àáảãạèéẻẽẹ]|(?<!q)u[ỳýỷỹỵ])(?!\p{L})/iu;
+  assert.deepEqual(
+    listTexts(filesByLanguage.vi).filter(([, text]) => secondVowelTone.test(text)),
+    [],
+  );
+});

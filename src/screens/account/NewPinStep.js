@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { newPinSchema } from '@tich/domain/schemas/account';
 import { Card } from '../../components/Card.js';
 import { PinPad } from '../../components/PinPad.js';
@@ -27,7 +28,7 @@ export function NewPinStep({ onComplete, isBusy = false }) {
 
   const stepName = firstPin || isBusy ? 'repeat' : 'choose';
   return (
-    <Card>
+    <Card style={styles.card}>
       <StepHeading
         title={t(`newPin.${stepName}.title`)}
         message={t(`newPin.${stepName}.message`)}
@@ -40,3 +41,7 @@ export function NewPinStep({ onComplete, isBusy = false }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -34,14 +34,20 @@ export function SignInHero() {
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingBottom: radii.shell, marginBottom: -radii.shell, backgroundColor: colors.primary },
-  column: { ...columnStyle, padding: spacing.xl, paddingBottom: spacing.xxl },
+  hero: {
+    flexGrow: 1,
+    paddingBottom: radii.shell,
+    marginBottom: -radii.shell,
+    backgroundColor: colors.primary,
+  },
+  column: { ...columnStyle, flexGrow: 1, padding: spacing.xl, paddingBottom: spacing.xxl },
   language: {
     flexDirection: 'row',
     alignSelf: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    marginBottom: 'auto',
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.onDarkTint,

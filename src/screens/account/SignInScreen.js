@@ -39,6 +39,7 @@ export function SignInScreen({ navigation, route }) {
       <ScrollView
         ref={scrollRef}
         bounces={false}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         onLayout={revealField}
         onContentSizeChange={revealField}
@@ -56,6 +57,7 @@ export function SignInScreen({ navigation, route }) {
               name="phone"
               label={t('signIn.phone')}
               prefix="+84"
+              placeholder="912 345 678"
               inputMode="tel"
               autoComplete="tel"
               onSubmitEditing={() => sendCode()}
@@ -79,7 +81,9 @@ export function SignInScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
+  content: { flexGrow: 1 },
   sheet: {
+    flexGrow: 1,
     borderTopLeftRadius: radii.shell,
     borderTopRightRadius: radii.shell,
     backgroundColor: colors.surface,

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.js';
+import { Chip } from '../../components/Chip.js';
 import { ListRow } from '../../components/ListRow.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { spacing } from '../../constants/theme.js';
@@ -17,8 +17,8 @@ export function ModalityRow({ modality, templates, canEnroll, onEnroll, onOpen }
 
   if (templates.length === 0) {
     const addButton = (
-      <Button
-        isCompact
+      <Chip
+        icon="plus"
         label={t('actions.add')}
         aria-label={t(`enroll.titles.${modality}`)}
         isDisabled={!canEnroll}

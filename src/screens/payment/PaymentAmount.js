@@ -1,4 +1,3 @@
-import { useWindowDimensions } from 'react-native';
 import { AmountField } from '../../components/AmountField.js';
 import { Card } from '../../components/Card.js';
 import { FormField } from '../../components/FormField.js';
@@ -6,12 +5,10 @@ import { useValidationText } from '../../hooks/useValidationText.js';
 import { ForeignAmountCard } from '../banking/ForeignAmountCard.js';
 
 const AMOUNT_PRESETS = [20_000, 50_000, 100_000, 500_000];
-const MIN_WIDTH_FOR_ALL_PRESETS = 375;
 
 /** The amount of `form`, from `usePaymentForm`. */
 export function PaymentAmount({ form, payeeQuery, isSubmitting }) {
   const getValidationText = useValidationText();
-  const { width } = useWindowDimensions();
 
   if (form.amountMode === 'quoted') {
     return (
@@ -39,7 +36,7 @@ export function PaymentAmount({ form, payeeQuery, isSubmitting }) {
           control={form.control}
           name="amount"
           component={AmountField}
-          presets={width < MIN_WIDTH_FOR_ALL_PRESETS ? AMOUNT_PRESETS.slice(0, -1) : AMOUNT_PRESETS}
+          presets={AMOUNT_PRESETS}
           autoFocus={form.statedAmount === null}
         />
       )}

@@ -8,14 +8,15 @@ export function PaymentTotals({ amount, feeKind }) {
   const { t } = useTranslation('payment');
   const { formatMoney, formatFeeRate } = useFormat();
   const fee = calculateFee(amount, feeKind);
+  const formatFigure = (figure) => (amount > 0 ? formatMoney(figure) : '—');
   return (
     <Card isList>
-      <DetailRow label={t('fields.amount')} value={formatMoney(amount)} />
+      <DetailRow label={t('fields.amount')} value={formatFigure(amount)} />
       <DetailRow
         label={t(`confirm.fees.${feeKind}`, { rate: formatFeeRate(feeKind) })}
-        value={formatMoney(fee)}
+        value={formatFigure(fee)}
       />
-      <DetailRow isTotal label={t('confirm.total')} value={formatMoney(amount + fee)} />
+      <DetailRow isTotal label={t('confirm.total')} value={formatFigure(amount + fee)} />
     </Card>
   );
 }

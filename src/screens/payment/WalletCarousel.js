@@ -22,6 +22,9 @@ export function WalletCarousel({ wallets, isBalanceHidden, pageIndex, onPageChan
     onPageChange(Math.max(0, Math.round(nativeEvent.contentOffset.x / pageWidth)));
   const showNextWallet = () =>
     scrollRef.current.scrollTo({ x: ((pageIndex + 1) % wallets.length) * pageWidth });
+  // The page width follows the window, which changes on a foldable or in split screen.
+  const alignCurrentPage = () =>
+    scrollRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false });
 
   return (
     <View style={styles.carousel}>
@@ -33,6 +36,7 @@ export function WalletCarousel({ wallets, isBalanceHidden, pageIndex, onPageChan
         snapToInterval={pageWidth}
         decelerationRate="fast"
         scrollEventThrottle={64}
+        onContentSizeChange={alignCurrentPage}
         onScroll={handleScroll}
         contentContainerStyle={styles.pages}
       >
