@@ -28,7 +28,7 @@ import {
   completePinReset,
   getPinReset,
   requestPinReset,
-  requireOneTimeCode,
+  withOneTimeCode,
 } from '../services/profile/pinResetService.js';
 import { freezeOwnWallet, unfreezeOwnWallet } from '../services/profile/walletFreezeService.js';
 
@@ -57,11 +57,11 @@ export const profileController = {
   getPinResetOnDevice: defineCallable({ handle: getPinReset }),
   requestPinResetOnDevice: defineCallable({
     schema: pinResetCodeSchema,
-    handle: requireOneTimeCode(requestPinReset),
+    handle: withOneTimeCode(requestPinReset),
   }),
   completePinResetOnDevice: defineCallable({
     schema: completePinResetSchema.extend(pinResetCodeSchema.shape),
-    handle: requireOneTimeCode(completePinReset),
+    handle: withOneTimeCode(completePinReset),
   }),
   cancelPinReset: defineCallable({ handle: cancelPinReset }),
   expirePinResets: expirePinResetsJob,

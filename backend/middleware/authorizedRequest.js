@@ -22,8 +22,8 @@ import { parseInput } from './validation.js';
  * - `getProofScope(params)`: what a card's tap must have been made for. Becomes `request.scope`.
  * - `getReadPaths(context, request)`: documents to read in the transaction's first round trip.
  * - `prepare(context, request)` runs before the transaction, and before the proof is verified: it
- *   may compute and ask, but not act. It is skipped if `needsPreparation(context, request)` is
- *   false. Its value becomes `request.prepared`; an AppError from it refuses the request.
+ *   must have no side effect. Its value becomes `request.prepared`; an AppError from it refuses
+ *   the request.
  * - `execute(context, transaction, request)` returns an answer, and its writes are kept. Or it
  *   throws an AppError, which discards them and refuses the request. `request.identity` is what
  *   the proof established, and `request.path` is the request's record.
@@ -84,9 +84,8 @@ async function readRequestState(context, reader, { role }, request) {
 /** Does the slow work outside the transaction. A request that has none costs no read here. */
 async function prepareRequest(baseContext, definition, request) {
   const verifier = VERIFIER_BY_METHOD[request.authMethod];
-  const { rateLimit, prepare, needsPreparation = () => Boolean(prepare) } = definition;
-  const preparesEffect = needsPreparation(baseContext, request);
-  if (!verifier.prepare && !preparesEffect && !rateLimit) return { proof: {}, effect: {} };
+  const { rateLimit, prepare } = definition;
+  if (!verifier.prepare && !prepare && !rateLimit) return { proof: {}, effect: {} };
 
   const { user, recordedAnswer } = await readRequestState(
     baseContext,
@@ -100,7 +99,7 @@ async function prepareRequest(baseContext, definition, request) {
   if (rateLimit) await enforceRateLimit(context, rateLimit, user.id);
   const [proof, effect] = await Promise.all([
     captureRefusal(() => verifier.prepare?.(context, request)),
-    captureRefusal(() => (preparesEffect ? prepare(context, request) : undefined)),
+    captureRefusal(() => prepare?.(context, request)),
   ]);
   return { proof, effect };
 }
@@ -119,9 +118,7 @@ async function decideRequest(baseContext, transaction, { definition, request, pr
   const context = { ...baseContext, user };
   const verification = preparation.proof.error
     ? preparation.proof
-    : await captureRefusal(() =>
-        verifier.verify(context, transaction, request, preparation.proof.value),
-      );
+    : await captureRefusal(() => verifier.verify(context, transaction, request));
   if (verification.error) {
     const isCounted = verifier.failureCodes.includes(verification.error.code);
     return answerFailedProof(context, transaction, { request, record, isCounted, ...verification });

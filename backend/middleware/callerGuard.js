@@ -1,5 +1,6 @@
 import { AppError } from '@tich/domain/errors';
 import { MINUTE_MS } from '@tich/domain/time';
+import { requireRole } from '../services/roleService.js';
 
 const PHONE_VERIFICATION_LIFETIME_MS = 30 * MINUTE_MS;
 
@@ -30,8 +31,6 @@ export async function requireActiveUser(context, reader, role) {
   if (!user || !deviceId || !Object.hasOwn(user.devices, deviceId)) {
     throw new AppError('deviceNotRegistered', 'the token must name a registered deviceId');
   }
-  if (role && !user.roles.includes(role)) {
-    throw new AppError('permissionDenied', `user.roles must include ${role}`);
-  }
+  if (role) requireRole(user, role);
   return user;
 }

@@ -2,18 +2,10 @@ import { AppError } from '@tich/domain/errors';
 import { addDevice } from './deviceService.js';
 import { consumeOneTimeCode } from './oneTimeCodeService.js';
 import { hashPin, verifyPin, writePinHash } from './pinService.js';
-import { getOrAssignUserId } from './userDirectory.js';
+import { getOpenAccount, getOrAssignUserId } from './userDirectory.js';
 
 async function createSession({ auth }, { id, roles }, deviceId) {
   return { deviceId, token: await auth.createCustomToken(id, { deviceId, roles }) };
-}
-
-export async function getOpenAccount(reader, userId) {
-  const user = await reader.get(`users/${userId}`);
-  if (user?.status !== 'active') {
-    throw new AppError('accountClosed', `user.status must be active, received ${user?.status}`);
-  }
-  return user;
 }
 
 /** Returns a token that proves the phone number. It names no device, so it reads nothing. */

@@ -31,3 +31,11 @@ export async function getUserByPhone(context, reader, phone) {
   if (!user) throw new AppError('notFound', 'phone must belong to a registered user');
   return user;
 }
+
+export async function getOpenAccount(reader, userId) {
+  const user = await reader.get(`users/${userId}`);
+  if (user?.status !== 'active') {
+    throw new AppError('accountClosed', `user.status must be active, received ${user?.status}`);
+  }
+  return user;
+}

@@ -2,10 +2,16 @@ import { AppError } from '@tich/domain/errors';
 import { MAX_WALLET_COUNT, ownedWalletsQuery } from '@tich/domain/queries/payment';
 import { arrayUnion } from '../store/documents.js';
 import { grantRole } from './roleService.js';
+import { getOpenAccount } from './userDirectory.js';
 import { createVirtualAccountNumber } from './virtualAccounts.js';
 
 export function listWallets(reader, ownerId) {
   return reader.query(ownedWalletsQuery, { ownerId }, { limit: MAX_WALLET_COUNT });
+}
+
+/** Returns the user's `phone` or `business` wallet, or undefined. */
+export async function findWalletOfKind(reader, ownerId, kind) {
+  return (await listWallets(reader, ownerId)).find((wallet) => wallet.kind === kind);
 }
 
 export async function getOwnedWallet(reader, walletId, ownerId) {
@@ -16,12 +22,16 @@ export async function getOwnedWallet(reader, walletId, ownerId) {
   return wallet;
 }
 
-/** Returns the wallet if `ownerId` may take money out of it now. */
-export async function getSpendableWallet(reader, walletId, ownerId) {
-  const wallet = await getOwnedWallet(reader, walletId, ownerId);
+export function requireActiveWallet(wallet) {
   if (wallet.status !== 'active') {
     throw new AppError('walletFrozen', `wallet.status must be active, received ${wallet.status}`);
   }
+}
+
+/** Returns the wallet if `ownerId` may take money out of it now. */
+export async function getSpendableWallet(reader, walletId, ownerId) {
+  const wallet = await getOwnedWallet(reader, walletId, ownerId);
+  requireActiveWallet(wallet);
   if (wallet.cardStatus === 'blocked') {
     throw new AppError('cardBlocked', 'wallet.cardStatus must not be blocked');
   }
@@ -29,12 +39,12 @@ export async function getSpendableWallet(reader, walletId, ownerId) {
 }
 
 /** Writes an empty wallet and its virtual account, which payments read in the wallet's place. */
-export function openWallet(context, transaction, { ownerId, kind, cardId = null }) {
+export function openWallet(context, transaction, { ownerId, kind }) {
   const id = createVirtualAccountNumber(context, 'wallet');
   const wallet = {
     ownerId,
     kind,
-    cardId,
+    cardId: null,
     balance: 0,
     currency: 'VND',
     status: 'active',
@@ -54,7 +64,7 @@ export function closeWallet(transaction, wallet) {
   transaction.update(`virtualAccounts/${wallet.id}`, { status: 'closed' });
 }
 
-/** `actor` is `owner` or `operator`. The wallet stays frozen until each has lifted its own freeze. */
+/** `actor` is the owner, the operator or a receivable. Each lifts only its own freeze. */
 export function freezeWallet(writer, walletId, actor) {
   return writer.update(`wallets/${walletId}`, { status: 'frozen', frozenBy: arrayUnion(actor) });
 }
@@ -69,13 +79,10 @@ export function createWallet(context, { kind }) {
   const ownerId = context.user.id;
   return context.store.runTransaction(async (transaction) => {
     // Reading the user serialises this with a concurrent deletion of the account.
-    const [owner, wallets] = await Promise.all([
-      transaction.get(`users/${ownerId}`),
-      listWallets(transaction, ownerId),
+    const [existingWallet] = await Promise.all([
+      findWalletOfKind(transaction, ownerId, kind),
+      getOpenAccount(transaction, ownerId),
     ]);
-    if (owner.status !== 'active')
-      throw new AppError('accountClosed', `user ${ownerId} is deleted`);
-    const existingWallet = wallets.find((wallet) => wallet.kind === kind);
     if (existingWallet) return existingWallet;
     if (kind === 'business') grantRole(transaction, ownerId, 'merchant');
     return openWallet(context, transaction, { ownerId, kind });

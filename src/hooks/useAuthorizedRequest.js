@@ -30,8 +30,9 @@ function requireConnection() {
  * - `requiresPin`: skips the biometric prompt.
  * - `keepsQueries`: the answer invalidates no query.
  * - `isNewRequest`: the failed proofs of an earlier, dismissed `submit` do not count against this one.
- * - `createProof({ action, clientRequestId, params, refusal })` replaces both. It resolves to an
- *   `authProof`, or to null to cancel, and runs again with the `refusal` of a failed proof.
+ * - `createProof({ action, clientRequestId, params, refusal })` replaces the prompt and the sheet.
+ *   It resolves to an `authProof`, or to null to cancel, and runs again with the `refusal` of a
+ *   failed proof.
  */
 export function useAuthorizedRequest(action) {
   const { user } = useSession();

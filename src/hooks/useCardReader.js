@@ -11,7 +11,7 @@ import { useCallableMutation } from './useCallableMutation.js';
 import { useCardSequence } from './useCardSequence.js';
 import { useOutcomeSignal } from './useOutcomeSignal.js';
 
-// Nobody may walk in on the green screen of the person before.
+// An outcome expires, so that the next person is not admitted on it.
 const OUTCOME_DURATION_MS = 8 * SECOND_MS;
 
 function useOutcome(isMuted) {

@@ -2,15 +2,15 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { callFunction } from '../services/functionsService.js';
 
 // Long enough for the screen to mount after a prefetch, and too short to serve a later scan.
-const HANDOVER_TIME_MS = 500;
+const PREFETCH_LIFETIME_MS = 500;
 
 function createPayeeQuery(target) {
   return {
     queryKey: ['payee', target],
     queryFn: () => callFunction('resolvePayee', { target }),
-    // What the user is about to confirm must not change under their finger.
+    // A refetch could change the payee while the user confirms it.
     staleTime: 'static',
-    gcTime: HANDOVER_TIME_MS,
+    gcTime: PREFETCH_LIFETIME_MS,
   };
 }
 

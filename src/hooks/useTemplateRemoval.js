@@ -23,13 +23,13 @@ export function useTemplateRemoval(activeCards) {
     const startErasure = (challenge) =>
       callFunction('startTemplateErasure', { cardId, ...challenge });
     if (isAccepted && (await cardTap.writeCard(startErasure))) {
-      showToast(t('erase.done'), { tone: 'success' });
+      showToast(t('erase.done'));
     }
   }
 
   function reportRemoval(_result, { cardId }) {
     if (activeCards.some(({ id }) => id === cardId)) offerErasure(cardId);
-    else showToast(t('remove.done'), { tone: 'success' });
+    else showToast(t('remove.done'));
   }
 
   async function removeTemplate({ modality, cardId }) {

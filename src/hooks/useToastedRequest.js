@@ -13,7 +13,7 @@ export function useToastedRequest(action) {
     const { state, result, refusal } = await submit(params, options);
     if (state === 'refused') showError(refusal);
     if (state !== 'succeeded') return null;
-    if (successMessage) showToast(successMessage, { tone: 'success' });
+    if (successMessage) showToast(successMessage);
     return result;
   }
 

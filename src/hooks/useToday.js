@@ -4,16 +4,13 @@ import {
   occupantsQuery,
   pointCheckInsQuery,
 } from '@tich/domain/queries/identification';
-import { MINUTE_MS } from '@tich/domain/time';
-import { getRangeBounds } from '../utils/dateRanges.js';
+import { MINUTE_MS, getDayBounds } from '@tich/domain/time';
 import { useCallableQuery } from './useCallableQuery.js';
 import { useRefreshOnCheckIn } from './useCheckIns.js';
 import { usePagedQuery } from './usePagedQuery.js';
 
 // Also picks up the change of day, and a colleague's changes to the roster.
 const TODAY_OPTIONS = { pollMs: MINUTE_MS };
-
-const getDayBounds = (day) => getRangeBounds({ fromDay: day, toDay: day });
 
 const QUERY_FACTORY_BY_LIST = {
   latest: (day) => [pointCheckInsQuery, getDayBounds(day)],

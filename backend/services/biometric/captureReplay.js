@@ -1,7 +1,7 @@
 import { AppError } from '@tich/domain/errors';
 import { computeKeyedHash } from '../../utils/keyedHash.js';
 
-/** Identifies a capture by what it yields, so that new metadata around the same pixels is no disguise. */
+/** Identifies a capture by its template, so that the same pixels with other metadata get one id. */
 export function computeCaptureId(context, { template }) {
   return computeKeyedHash(context, 'capture', template.toString('base64')).toString('hex');
 }

@@ -18,7 +18,7 @@ import {
 import { activateSecret } from './templateService.js';
 import { resolveSubject } from './templateSubject.js';
 
-function recordConsent({ user, clock }, subject, { version, giver }) {
+function buildConsent({ user, clock }, subject, { version, giver }) {
   const isOwn = subject.userId === user.id;
   if (!isOwn && !giver) {
     throw new AppError('invalidInput', "consent.giver is required for a member's card", {
@@ -36,7 +36,7 @@ function createSecret(context, subject, { params, prepared }) {
     modality: params.modality,
     format: prepared.format,
     modelVersion: prepared.modelVersion,
-    consent: recordConsent(context, subject, params.consent),
+    consent: buildConsent(context, subject, params.consent),
   };
   const ciphertext = subject.card ? null : encryptForSecret(secret, key, prepared.template);
   return { ...secret, ...wrapTemplateKey(context, secret, key), ciphertext };

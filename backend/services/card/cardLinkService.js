@@ -6,7 +6,13 @@ import { createReference } from '../../utils/ids.js';
 import { getBiometricStore } from '../biometric/templateDirectory.js';
 import { settleInternally } from '../payees/internalSettlement.js';
 import { acceptRequest } from '../requestService.js';
-import { closeWallet, listWallets, openWallet } from '../walletService.js';
+import {
+  closeWallet,
+  findWalletOfKind,
+  listWallets,
+  openWallet,
+  requireActiveWallet,
+} from '../walletService.js';
 import { describeCard, getOwnedCard } from './cardDirectory.js';
 import { releaseCard } from './cardRelease.js';
 import { verifyTap } from './tapService.js';
@@ -67,9 +73,7 @@ export async function unblockCard(context, transaction, { params }) {
 }
 
 async function requireClosableWallet(transaction, wallet) {
-  if (wallet.status !== 'active') {
-    throw new AppError('walletFrozen', `wallet.status must be active, received ${wallet.status}`);
-  }
+  requireActiveWallet(wallet);
   const values = { walletId: wallet.id, status: 'pending' };
   const pendingRecords = await transaction.query(walletTransactionsByStatusQuery, values, {
     limit: 1,
@@ -89,7 +93,7 @@ async function moveBalanceToPhoneWallet(
   const { user } = context;
   const ownerId = user.id;
   const phoneWallet =
-    (await listWallets(transaction, ownerId)).find(({ kind }) => kind === 'phone') ??
+    (await findWalletOfKind(transaction, ownerId, 'phone')) ??
     openWallet(context, transaction, { ownerId, kind: 'phone' });
   await settleInternally(context, transaction, {
     payer: user,

@@ -3,6 +3,7 @@ import { AppError } from '@tich/domain/errors';
 import { listTapTemplates } from '../biometric/templateDirectory.js';
 import { getAdministeredPoint } from '../identification/pointAccess.js';
 import { enforceRateLimit } from '../rateLimitService.js';
+import { requireRole } from '../roleService.js';
 import {
   createCardScopedId,
   describeCard,
@@ -20,9 +21,7 @@ function requireAdministrator(context, pointId) {
 }
 
 async function requireMerchant({ user }) {
-  if (!user.roles.includes('merchant')) {
-    throw new AppError('permissionDenied', 'user.roles must include merchant');
-  }
+  requireRole(user, 'merchant');
 }
 
 function requireUnusedCard({ user }, card) {

@@ -4,7 +4,7 @@ import { increment } from '../../store/documents.js';
 import { postJournalEntry } from '../ledgerService.js';
 import { acceptRequest } from '../requestService.js';
 import { getTransactionId, recordTransaction } from '../transactionRecords.js';
-import { getSpendableWallet, listWallets } from '../walletService.js';
+import { findWalletOfKind, getSpendableWallet } from '../walletService.js';
 
 /** Returns both records of a payment: the merchant's `receipt` and the payer's `payment`. */
 async function getRefundablePayment({ user }, transaction, { transactionId, amount }) {
@@ -38,9 +38,7 @@ async function getRefundablePayment({ user }, transaction, { transactionId, amou
 async function getDestination(transaction, { ownerId, walletId, walletKind }) {
   const account = await transaction.get(`virtualAccounts/${walletId}`);
   if (account.status === 'open') return { walletId, walletKind };
-  const phoneWallet = (await listWallets(transaction, ownerId)).find(
-    ({ kind }) => kind === 'phone',
-  );
+  const phoneWallet = await findWalletOfKind(transaction, ownerId, 'phone');
   if (!phoneWallet) throw new AppError('refundWalletClosed', 'the payer must have an open wallet');
   return { walletId: phoneWallet.id, walletKind: phoneWallet.kind };
 }

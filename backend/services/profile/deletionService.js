@@ -9,8 +9,7 @@ import {
 } from '../identification/identificationDeletion.js';
 import { archiveOwnedPoints, removeMerchantData } from '../merchant/merchantDeletion.js';
 import { acceptRequest } from '../requestService.js';
-import { getOpenAccount } from '../signInService.js';
-import { getPhoneNumberPath } from '../userDirectory.js';
+import { getOpenAccount, getPhoneNumberPath } from '../userDirectory.js';
 import { closeWallet, listWallets } from '../walletService.js';
 
 // A user's status goes from `active` to `closed` in one transaction, and to `deleted` once every

@@ -6,7 +6,7 @@ import { listBankingDeletionBlockers } from '../banking/bankingDeletion.js';
 import { consumeOneTimeCode } from '../oneTimeCodeService.js';
 import { hashPin, writePinHash } from '../pinService.js';
 import { GRANTED_ROLES } from '../roleService.js';
-import { getOpenAccount } from '../signInService.js';
+import { getOpenAccount } from '../userDirectory.js';
 import { listWallets } from '../walletService.js';
 
 // A reset is `users/{uid}.pinReset`, which every registered device watches. Its status is one of:
@@ -88,7 +88,7 @@ export async function completePinReset(context, { newPin }) {
 }
 
 /** Adapts `handle` to a registered device, whose token proves no phone number: `input.code` does. */
-export function requireOneTimeCode(handle) {
+export function withOneTimeCode(handle) {
   return async (context, { code, ...input }) => {
     await consumeOneTimeCode(context, { phone: context.user.phone, code });
     return handle(context, input);

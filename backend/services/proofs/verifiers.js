@@ -11,7 +11,7 @@ import { serverBiometricVerifier } from './serverBiometricVerifier.js';
  * - `prepare(context, request)`, optional, does the slow work before the transaction. It does not
  *   run for a repeat of a decided request.
  * - `getReadPaths(context, request)`, optional, lists the documents that `verify` reads.
- * - `verify(context, transaction, request, prepared)` returns the identity that the proof
+ * - `verify(context, transaction, request)` returns the identity that the proof
  *   establishes: `userId`, which is null for an identity-only card, and `card` if there is one.
  *   Its writes are kept whatever the answer.
  * - `failureCodes`: the AppError codes that count as a failed attempt. Any other AppError leaves

@@ -9,6 +9,7 @@ import { PagedList } from '../../components/PagedList.js';
 import { Screen } from '../../components/Screen.js';
 import { SkeletonList } from '../../components/SkeletonList.js';
 import { StatusPill } from '../../components/StatusPill.js';
+import { joinDetails } from '../../utils/checkInText.js';
 import { CardFailure } from './CardFailure.js';
 import { TouchPrompt } from './TouchPrompt.js';
 import { useAssignmentQueue } from './useAssignmentQueue.js';
@@ -38,7 +39,7 @@ function QueueHead({ queue }) {
   );
 }
 
-function MemberRow({ member, isCurrent, onPress }) {
+function AssignmentRow({ member, isCurrent, onPress }) {
   const { t } = useTranslation('card');
   const { fullName, memberCode, card } = member;
   const cardText = card ? t('name', { last4: card.last4 }) : t('assign.noCard');
@@ -47,7 +48,7 @@ function MemberRow({ member, isCurrent, onPress }) {
       icon={card ? 'credit-card-check-outline' : 'account-outline'}
       tone={card ? 'success' : 'neutral'}
       title={fullName}
-      subtitle={[memberCode, cardText].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(memberCode, cardText)}
       trailing={
         (isCurrent && <StatusPill tone="accent" label={t('assign.next')} />) ||
         (card?.status === 'blocked' && <StatusPill tone="error" label={t('status.blocked')} />)
@@ -99,7 +100,7 @@ export function AssignCardsScreen({ navigation, route }) {
           />
         }
         renderItem={(member) => (
-          <MemberRow
+          <AssignmentRow
             member={member}
             isCurrent={member === currentMember}
             onPress={() =>

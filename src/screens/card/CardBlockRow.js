@@ -10,8 +10,8 @@ export function CardBlockRow({ card, params, blockFunctionName, unblockFunctionN
   const { showToast, showError } = useToast();
   const { sendRequest, isSubmitting } = useToastedRequest(unblockFunctionName);
   const blocking = useCallableMutation(blockFunctionName, {
-    onSuccess: () => showToast(t('block.done'), { tone: 'success' }),
-    onError: (error) => showError(error),
+    onSuccess: () => showToast(t('block.done')),
+    onError: showError,
   });
 
   const unblockCard = () =>

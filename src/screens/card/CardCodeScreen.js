@@ -6,8 +6,8 @@ import { Screen } from '../../components/Screen.js';
 import { SkeletonList } from '../../components/SkeletonList.js';
 import { useCallableQuery } from '../../hooks/useCallableQuery.js';
 import { useSession } from '../../hooks/useSession.js';
+import { openAboveTabs } from '../../navigation/openAboveTabs.js';
 import { CardFailure } from './CardFailure.js';
-import { openCardScan } from './openCardScan.js';
 
 /** A printed code selects the card for its holder, and lets a merchant ask the holder to pay. */
 export function CardCodeScreen({ navigation, route }) {
@@ -19,7 +19,7 @@ export function CardCodeScreen({ navigation, route }) {
   const isCustomersCard = isMerchant && error?.code === 'cardNotOwned';
 
   useEffect(() => {
-    if (card) openCardScan(navigation, card);
+    if (card) openAboveTabs(navigation, 'CardScan', { card });
     else if (isCustomersCard) navigation.replace('ChargePrintedCard', { payload });
   }, [card, isCustomersCard, navigation, payload]);
 

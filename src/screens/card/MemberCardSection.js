@@ -19,7 +19,7 @@ function AssignedCard({ pointId, member, onAssign }) {
   const confirmAction = useCardConfirmation(card);
   const params = { pointId, memberId: member.id };
   const unassignment = useCallableMutation('unassignCard', {
-    onError: (error) => showError(error),
+    onError: showError,
   });
 
   async function replaceCard() {
@@ -76,10 +76,7 @@ export function MemberCardSection({ pointId, member }) {
 
   async function askForCard() {
     const card = await cardTap.runExchange((relay) => assignCard(relay, member.id));
-    if (card)
-      showToast(t('assign.done', { last4: card.last4, name: member.fullName }), {
-        tone: 'success',
-      });
+    if (card) showToast(t('assign.done', { last4: card.last4, name: member.fullName }));
   }
 
   return (

@@ -5,8 +5,8 @@ import { Button } from '../../components/Button.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { useCardTap } from '../../hooks/useCardTap.js';
+import { openAboveTabs } from '../../navigation/openAboveTabs.js';
 import { CardTapView } from './CardTapView.js';
-import { openCardScan } from './openCardScan.js';
 
 export function TouchCardScreen({ navigation }) {
   const { t } = useTranslation('card');
@@ -15,7 +15,7 @@ export function TouchCardScreen({ navigation }) {
 
   const selectCard = useEffectEvent(async () => {
     const card = await cardTap.selectOwnCard();
-    if (card) openCardScan(navigation, card);
+    if (card) openAboveTabs(navigation, 'CardScan', { card });
   });
   useEffect(() => {
     if (isFocused) selectCard();

@@ -11,29 +11,21 @@ import { Screen } from '../../components/Screen.js';
 import { StaleDataBanner } from '../../components/StaleDataBanner.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { colors, spacing } from '../../constants/theme.js';
-import { useCallableMutation } from '../../hooks/useCallableMutation.js';
-import { useDialog } from '../../hooks/useDialog.js';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useImageExport } from '../../hooks/useImageExport.js';
-import { useToast } from '../../hooks/useToast.js';
 import { OrderProceeds } from './OrderProceeds.js';
 import { PaymentRequestBanner } from './PaymentRequestBanner.js';
 import { useCardPayment } from './useCardPayment.js';
 
 function CancelOrderButton({ orderId, isDisabled }) {
   const { t } = useTranslation('merchant');
-  const { confirm } = useDialog();
-  const { showError } = useToast();
-  const cancellation = useCallableMutation('cancelOrder', { onError: showError });
-  const handlePress = async () => {
-    const isConfirmed = await confirm({
-      title: t('order.cancelTitle'),
-      message: t('order.cancelMessage'),
-      confirmLabel: t('order.cancel'),
-      cancelLabel: t('order.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) cancellation.mutate({ orderId });
+  const cancellation = useConfirmedMutation('cancelOrder');
+  const dialog = {
+    title: t('order.cancelTitle'),
+    message: t('order.cancelMessage'),
+    confirmLabel: t('order.cancel'),
+    cancelLabel: t('order.keep'),
   };
   return (
     <Button
@@ -41,7 +33,7 @@ function CancelOrderButton({ orderId, isDisabled }) {
       label={t('order.cancel')}
       isLoading={cancellation.isPending}
       isDisabled={isDisabled}
-      onPress={handlePress}
+      onPress={() => cancellation.confirmAndMutate(dialog, { orderId })}
       style={styles.link}
     />
   );

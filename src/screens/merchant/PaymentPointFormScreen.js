@@ -13,37 +13,26 @@ import { PointFields } from '../../components/PointFields.js';
 import { QueryScreen } from '../../components/QueryScreen.js';
 import { Screen } from '../../components/Screen.js';
 import { CATEGORY_ICONS } from '../../constants/icons.js';
-import { useCallableMutation } from '../../hooks/useCallableMutation.js';
-import { useDialog } from '../../hooks/useDialog.js';
+import { useConfirmedMutation } from '../../hooks/useConfirmedMutation.js';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { usePaymentPoint, useSavePaymentPoint } from '../../hooks/usePaymentPoints.js';
-import { useToast } from '../../hooks/useToast.js';
 
 const NEW_POINT = { name: '', category: 'store', address: '', lat: null, lng: null };
 
 function ArchiveButton({ point, onArchived }) {
   const { t } = useTranslation('merchant');
-  const { confirm } = useDialog();
-  const { showError } = useToast();
-  const archiving = useCallableMutation('setPaymentPointStatus', {
-    onSuccess: onArchived,
-    onError: showError,
-  });
-  const handlePress = async () => {
-    const isConfirmed = await confirm({
-      title: t('point.archiveTitle', { name: point.name }),
-      message: t('point.archiveMessage'),
-      confirmLabel: t('point.archiveConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) archiving.mutate({ pointId: point.id, status: 'archived' });
+  const archiving = useConfirmedMutation('setPaymentPointStatus', { onSuccess: onArchived });
+  const dialog = {
+    title: t('point.archiveTitle', { name: point.name }),
+    message: t('point.archiveMessage'),
+    confirmLabel: t('point.archiveConfirm'),
   };
   return (
     <Button
       variant="dangerText"
       label={t('point.archive')}
       isLoading={archiving.isPending}
-      onPress={handlePress}
+      onPress={() => archiving.confirmAndMutate(dialog, { pointId: point.id, status: 'archived' })}
     />
   );
 }

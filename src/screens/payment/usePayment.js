@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuthorizedRequest } from '../../hooks/useAuthorizedRequest.js';
 import { useWallets } from '../../hooks/useWallets.js';
+import { openAboveTabs } from '../../navigation/openAboveTabs.js';
 import { usePaymentCard } from '../card/usePaymentCard.js';
 
 function findDefaultWallet(wallets) {
@@ -43,11 +44,7 @@ export function usePayment() {
     /** Leaves only the tabs below the result, so that Back never returns to a Confirm button. */
     showResult(answer, { amount, note }, payee) {
       const retryParams = { ...routeParams, walletId: wallet.id, amount, note };
-      const result = {
-        name: 'PaymentResult',
-        params: { answer, payeeName: payee.name, retryParams },
-      };
-      navigation.reset({ index: 1, routes: [navigation.getState().routes[0], result] });
+      openAboveTabs(navigation, 'PaymentResult', { answer, payeeName: payee.name, retryParams });
     },
   };
 }

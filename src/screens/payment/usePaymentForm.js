@@ -51,7 +51,7 @@ export function usePaymentForm({ target, ...initial }, payee) {
     statedAmount,
     setQuotedTerms,
     isNoteEdited: Boolean(formState.dirtyFields.note),
-    // A typed amount is checked on submitting. No edit can mend any other.
+    // A typed amount is checked on submitting. Any other is checked at once.
     amountIssue:
       amountMode === 'typed' ? undefined : amountSchema.safeParse(statedAmount).error?.issues[0],
     params: { target: quotedTerms?.target ?? target, amount, total },

@@ -7,13 +7,11 @@ import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { useDialog } from '../../hooks/useDialog.js';
 import { useSession } from '../../hooks/useSession.js';
-import { useToast } from '../../hooks/useToast.js';
 import { useToastedRequest } from '../../hooks/useToastedRequest.js';
 
 export function DevicesScreen() {
   const { t } = useTranslation('profile');
   const { confirm } = useDialog();
-  const { showToast } = useToast();
   const { user, deviceId } = useSession();
   const { sendRequest, isSubmitting } = useToastedRequest('revokeDevice');
   const { [deviceId]: currentDevice, ...otherDevices } = user.devices;
@@ -28,12 +26,11 @@ export function DevicesScreen() {
       confirmLabel: t('signOut.action'),
       isDestructive: true,
     });
-    if (
-      isConfirmed &&
-      (await sendRequest({ deviceId: id }, { summary: t('devices.revoke', { name }) }))
-    ) {
-      showToast(t('devices.revoked', { name }));
-    }
+    if (!isConfirmed) return;
+    await sendRequest(
+      { deviceId: id },
+      { summary: t('devices.revoke', { name }), successMessage: t('devices.revoked', { name }) },
+    );
   }
 
   const describeDevice = ({ name, createdAt }) => ({
