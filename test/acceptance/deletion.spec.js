@@ -50,6 +50,28 @@ test('deletion leads through the withdrawal of the balance, and then completes',
   await expect(getButton(page, 'Send code')).toBeVisible();
 });
 
+test('deletion leads a balance below the minimum amount out through a deposit', async ({
+  backend,
+  openApp,
+}) => {
+  const user = await backend.createUser({ balance: 300 });
+  await linkBankAccount(backend.bank, user);
+  const page = await openApp(user);
+  await openProfileLink(page, 'Delete account');
+  const steps = [
+    ['Take out the last 300 ₫', 'Deposited'],
+    ['Withdraw 1,300 ₫', 'Withdrawn'],
+  ];
+  for (const [name, expectedHeading] of steps) {
+    await page.getByRole('button', { name }).click();
+    await getConfirmButton(page).click();
+    await expect(getHeading(page, expectedHeading)).toBeVisible();
+    await getButton(page, 'Done').click();
+  }
+  await confirmDeletion(page, 'Delete my account');
+  await expect(page.getByText('Your account has been deleted.')).toBeVisible();
+});
+
 test('a waiting deletion shows on Home and can be cancelled', async ({ backend, openApp }) => {
   const user = await backend.createUser({ balance: 70_000 });
   await user.sendRequest('requestDeletion', {});
