@@ -6,7 +6,6 @@ import {
   createOrderSchema,
   orderIdSchema,
   paymentPointSchema,
-  paymentPointStatusSchema,
   paymentRequestIdSchema,
   pointSummarySchema,
   refundParamsSchema,
@@ -14,6 +13,7 @@ import {
   takingsSchema,
   totalTakingsSchema,
 } from '@tich/domain/schemas/merchant';
+import { setPointStatusSchema } from '@tich/domain/schemas/point';
 import { expireOrdersJob } from '../jobs/expireOrdersJob.js';
 import { defineRequest } from '../middleware/authorizedRequest.js';
 import { defineCallable } from '../middleware/endpoint.js';
@@ -47,7 +47,7 @@ export const merchantController = {
   }),
   setPaymentPointStatus: defineCallable({
     role,
-    schema: paymentPointStatusSchema,
+    schema: setPointStatusSchema,
     handle: setPaymentPointStatus,
   }),
   getTakings: defineCallable({

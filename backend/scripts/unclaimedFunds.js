@@ -18,7 +18,7 @@ async function payClaimant(context, [reference, phone]) {
 }
 
 await runCommand({
-  usage: 'Usage: unclaimedFunds.js list | pay REFERENCE PHONE',
+  usage: 'Usage: node backend/scripts/unclaimedFunds.js list | pay REFERENCE PHONE',
   async run(context, { positionals: [verb, ...operands] }) {
     if (verb === 'list') console.table(await listUnclaimedFunds(context));
     else if (verb === 'pay') await payClaimant(context, operands);

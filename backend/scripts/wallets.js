@@ -23,7 +23,7 @@ async function changeWallets({ store }, { verb, userId, walletId }) {
 }
 
 await runCommand({
-  usage: 'Usage: wallets.js list|freeze|unfreeze PHONE [--wallet WALLET_ID]',
+  usage: 'Usage: node backend/scripts/wallets.js list|freeze|unfreeze PHONE [--wallet WALLET_ID]',
   options: { wallet: { type: 'string' } },
   async run(context, { positionals: [verb, phone], values }) {
     const user = await getUserByPhone(context, context.store, parseInput(phoneSchema, phone));

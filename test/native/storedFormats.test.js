@@ -8,7 +8,7 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { getI18n } from 'react-i18next';
 import { createDeviceKeyAdapter } from '../../src/adapters/deviceKeyAdapter.js';
 import { SessionContext } from '../../src/context/SessionContext.js';
-import { useRecentTransactions } from '../../src/hooks/useRecentTransactions.js';
+import { useLatestTransactions } from '../../src/hooks/useLatestTransactions.js';
 import { useSpeechPreference } from '../../src/hooks/useSpeechPreference.js';
 import { useWallets } from '../../src/hooks/useWallets.js';
 import { restoreLanguage } from '../../src/i18n/i18n.js';
@@ -51,7 +51,7 @@ test('starts offline from the claims of version 1', async () => {
 test('shows the wallets and the transactions in an offline copy of version 1', async () => {
   const result = renderOffline(() => ({
     balances: useWallets().data?.map(({ balance }) => balance),
-    amounts: useRecentTransactions().data?.map(({ amount }) => amount),
+    amounts: useLatestTransactions().data?.map(({ amount }) => amount),
   }));
   await waitFor(() =>
     expect(result.current).toEqual({ balances: [449_995, 0], amounts: [50_000] }),

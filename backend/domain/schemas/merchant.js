@@ -24,11 +24,6 @@ export const paymentPointSchema = pointFieldsSchema.extend({
   category: z.enum(PAYMENT_POINT_CATEGORIES, 'required'),
 });
 
-export const paymentPointStatusSchema = z.object({
-  pointId: idSchema,
-  status: z.enum(['active', 'archived']),
-});
-
 const orderLineSchema = z.object({
   product: createRequiredTextSchema(MAX_PRODUCT_LENGTH),
   qty: z.int('invalidQuantity').min(1, 'invalidQuantity').max(MAX_QUANTITY, 'invalidQuantity'),

@@ -2,7 +2,7 @@ import { AppError } from '@tich/domain/errors';
 import { unclaimedFundsQuery } from '@tich/domain/queries/banking';
 import { postJournalEntry } from '../ledgerService.js';
 import { recordTransaction } from '../transactionRecords.js';
-import { listWallets } from '../walletService.js';
+import { findWalletOfKind } from '../walletService.js';
 
 async function getOriginalTransaction(reader, reference) {
   const { transactionId } = await reader.get(`bankTransfers/${reference}`);
@@ -25,7 +25,7 @@ export function payUnclaimedFunds(context, { reference, userId }) {
     const funds = await transaction.get(`unclaimedFunds/${reference}`);
     if (!funds)
       throw new AppError('notFound', `reference must name unclaimed funds, received ${reference}`);
-    const wallet = (await listWallets(transaction, userId)).find(({ kind }) => kind === 'phone');
+    const wallet = await findWalletOfKind(transaction, userId, 'phone');
     if (!wallet) throw new AppError('notFound', `user ${userId} must have a phone wallet`);
 
     const { amount } = funds;
