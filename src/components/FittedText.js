@@ -19,6 +19,7 @@ export function FittedText({ variant = 'amount', align = 'center', children, ...
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <AppText
+        testID="fitted-text"
         variant={variant}
         align={align}
         numberOfLines={1}

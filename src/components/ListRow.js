@@ -8,7 +8,8 @@ import { Touchable } from './Touchable.js';
 
 /**
  * A row of a list. It shows a chevron when it can be pressed and has nothing else at its end. In
- * the compact layout `value` shares the title's line, so that `subtitle` has the full width.
+ * the compact layout `value` or the `pill` element shares the title's line, so that `subtitle` has
+ * the full width.
  */
 export function ListRow({
   icon,
@@ -19,9 +20,10 @@ export function ListRow({
   subtitle,
   value,
   valueColor,
+  pill,
   trailing,
   onPress,
-  hasChevron = Boolean(onPress) && !value && !trailing,
+  hasChevron = Boolean(onPress) && !value && !pill && !trailing,
   ...touchableProps
 }) {
   const isCompact = useIsCompact();
@@ -44,11 +46,11 @@ export function ListRow({
           <AppText variant="bodyStrong" color={titleColor} numberOfLines={3} style={styles.title}>
             {title}
           </AppText>
-          {isCompact && valueText}
+          {isCompact && (pill || valueText)}
         </View>
         {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
       </View>
-      {!isCompact && valueText}
+      {!isCompact && (pill || valueText)}
       {trailing}
       {hasChevron && <Icon name="chevron-right" color="textMuted" style={styles.chevron} />}
     </>
@@ -72,7 +74,12 @@ const styles = StyleSheet.create({
   compactRow: { gap: spacing.sm },
   texts: { flex: 1 },
   // A long value wraps below the title instead of narrowing it.
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   value: { maxWidth: '50%' },
   chevron: { marginHorizontal: -spacing.xs },

@@ -3,8 +3,8 @@
 const SCALED_FONT_SIZES = { min: 12, max: 24 };
 
 function scaleTextElements({ fontScale, min, max }) {
-  const elements = [...document.querySelectorAll('#root :is([dir], input, textarea)')];
-  return elements
+  const selector = ':is([dir], span, input, textarea):not([data-testid="fitted-text"])';
+  return [...document.querySelectorAll(selector)]
     .map((element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontFamily, size: parseFloat(fontSize), height: parseFloat(lineHeight) };

@@ -28,7 +28,7 @@ export function CheckInRow({ checkIn, isOwn = false, onPress }) {
         getReasonText(checkIn, t) ?? usualDetail,
         formatTime(checkIn.createdAt),
       )}
-      trailing={
+      pill={
         <StatusPill
           tone={OUTCOME_TONES[outcome]}
           label={queueNumber ? t('checkIn.number', { queueNumber }) : t(`outcomes.${outcome}`)}

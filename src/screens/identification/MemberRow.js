@@ -14,7 +14,7 @@ export function MemberRow({ member, ...rowProps }) {
       tone={hasEnded ? 'neutral' : 'primary'}
       title={member.fullName}
       subtitle={joinDetails(member.memberCode, member.phone && formatPhone(member.phone))}
-      trailing={hasEnded ? <StatusPill tone="neutral" label={t('members.ended')} /> : null}
+      pill={hasEnded ? <StatusPill tone="neutral" label={t('members.ended')} /> : null}
       {...rowProps}
     />
   );

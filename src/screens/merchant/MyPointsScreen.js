@@ -47,7 +47,7 @@ function PointRow({ point, takings, onPress }) {
       title={point.name}
       subtitle={takings?.count > 0 ? t('takings.count', { count: takings.count }) : point.address}
       value={!isArchived && takings && formatMoney(takings.gross)}
-      trailing={isArchived && <StatusPill tone="neutral" label={t('point.archived')} />}
+      pill={isArchived && <StatusPill tone="neutral" label={t('point.archived')} />}
       onPress={onPress}
     />
   );
