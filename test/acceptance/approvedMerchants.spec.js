@@ -1,5 +1,5 @@
 import { openProfileLink } from '../support/browser/accountSteps.js';
-import { pressButton } from '../support/browser/merchantSteps.js';
+import { pressButton } from '../support/browser/pageSteps.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { approveMerchant, createCardHolder } from '../support/tillFixtures.js';
 import { expect, test } from './fixtures.js';

@@ -3,20 +3,15 @@ import { listSecrets } from '../../backend/services/biometric/templateSecrets.js
 import { createBiometricClient } from '../../dev/client/createBiometricClient.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
 import { giveConsent, takeEnrollmentPhotos, takePhoto } from '../support/browser/biometricSteps.js';
+import { createCardHolder, openPoint } from '../support/browser/cardSteps.js';
 import {
-  createCardHolder,
-  findText,
-  getDialog,
-  getRow,
-  openPoint,
-} from '../support/browser/cardSteps.js';
-import {
-  getAmountField,
   getButton,
-  getConfirmButton,
+  getDialog,
   getHeading,
-  scanCode,
-} from '../support/browser/paymentSteps.js';
+  getRowByTitle,
+  getTextContaining,
+} from '../support/browser/pageSteps.js';
+import { getAmountField, getConfirmButton, scanCode } from '../support/browser/paymentSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
 import { expect, test } from './fixtures.js';
@@ -34,9 +29,9 @@ async function touchWhenAsked(page, dialogName, card, options) {
 
 async function expectOnlyHolderAdmitted(page) {
   await takePhoto(page, 'other');
-  await expect(findText(page, 'No match. 2 tries left.')).toBeVisible();
+  await expect(getTextContaining(page, 'No match. 2 tries left.')).toBeVisible();
   await takePhoto(page);
-  await expect(findText(page, /^Admitted$/)).toBeVisible();
+  await expect(getTextContaining(page, /^Admitted$/)).toBeVisible();
 }
 
 for (const modality of MODALITIES) {
@@ -52,7 +47,7 @@ for (const modality of MODALITIES) {
     await expect(getButton(page, 'Continue')).toBeDisabled();
     await giveConsent(page);
     await takeEnrollmentPhotos(page, modality);
-    await expect(findText(page, /^On server$/)).toBeVisible();
+    await expect(getTextContaining(page, /^On server$/)).toBeVisible();
 
     await getButton(page, 'Back').click();
     await scanCode(page, await point.getLiveCode());
@@ -71,7 +66,7 @@ for (const modality of MODALITIES) {
     await giveConsent(page);
     await takeEnrollmentPhotos(page, modality);
     await touchWhenAsked(page, 'Save to card', card);
-    await expect(findText(page, /^On card$/)).toBeVisible();
+    await expect(getTextContaining(page, /^On card$/)).toBeVisible();
 
     await getButton(page, 'Back').click();
     await scanCode(page, await point.getLiveCode());
@@ -100,14 +95,14 @@ test('enrolment gives advice, needs matching photos and survives a pulled card',
   };
   for (const [source, expectedText] of Object.entries(expectedTextBySource)) {
     await takePhoto(page, source);
-    await expect(findText(page, expectedText)).toBeVisible();
+    await expect(getTextContaining(page, expectedText)).toBeVisible();
   }
   await takePhoto(page);
 
   await touchWhenAsked(page, 'Save to card', card, { fault: 'pullAway', faultyApduIndex: 4 });
   await getButton(page, 'Try again').click();
   await touchCard(page, card);
-  await expect(getRow(page, 'Face')).toContainText('On card');
+  await expect(getRowByTitle(page, 'Face')).toContainText('On card');
 });
 
 test('new photos after a lost connection are written to the card again', async ({
@@ -129,7 +124,7 @@ test('new photos after a lost connection are written to the card again', async (
   await getButton(page, 'Start over').click();
   await takeEnrollmentPhotos(page, 'face');
   await touchWhenAsked(page, 'Save to card', card);
-  await expect(getRow(page, 'Face')).toContainText('On card');
+  await expect(getRowByTitle(page, 'Face')).toContainText('On card');
 });
 
 test('templates are removed from the server and, with or without a touch, from the card', async ({
@@ -143,8 +138,8 @@ test('templates are removed from the server and, with or without a touch, from t
   const page = await openApp(holder);
   await openProfileLink(page, 'Card & biometrics');
   const removeFace = async (locationTitle) => {
-    await getRow(page, 'Face').click();
-    await getRow(page, `Remove: ${locationTitle}`).click();
+    await getRowByTitle(page, 'Face').click();
+    await getRowByTitle(page, `Remove: ${locationTitle}`).click();
     await getButton(page, 'Remove').click();
   };
 
@@ -153,7 +148,7 @@ test('templates are removed from the server and, with or without a touch, from t
   expect(await listSecrets(backend.store, { subjectId: card.uid })).toEqual([]);
   await getButton(page, 'Wipe from card').click();
   await touchWhenAsked(page, 'Wipe from card', card);
-  await expect(findText(page, 'Wiped from the card')).toBeVisible();
+  await expect(getTextContaining(page, 'Wiped from the card')).toBeVisible();
 
   await removeFace('On Tích’s server');
   await expect(getButton(page, 'Add face')).toBeVisible();
@@ -178,7 +173,7 @@ test('a payment asks for a new touch after 30 s, and three failed matches cancel
   await getConfirmButton(page).click();
 
   await takePhoto(page, 'dark');
-  await expect(findText(page, 'Too dark')).toBeVisible();
+  await expect(getTextContaining(page, 'Too dark')).toBeVisible();
   await backend.clock.advance(31_000);
   await takePhoto(page);
   await touchWhenAsked(page, 'Touch card', card);
@@ -188,7 +183,7 @@ test('a payment asks for a new touch after 30 s, and three failed matches cancel
     'Cancelled after three failed attempts',
   ]) {
     await takePhoto(page, 'other');
-    await expect(findText(page, expectedText)).toBeVisible();
+    await expect(getTextContaining(page, expectedText)).toBeVisible();
   }
   expect(await backend.getBalance(walletId)).toBe(300_000);
 });
@@ -210,7 +205,7 @@ test("an administrator enrols a pupil's card with a guardian's consent", async (
   await takeEnrollmentPhotos(page, 'face');
   await touchWhenAsked(page, 'Save to card', card);
 
-  await getRow(page, 'Face').click();
+  await getRowByTitle(page, 'Face').click();
   await expect(getDialog(page, 'Face')).toContainText('Consent given by Lê Thị Mai');
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();

@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import QRCode from 'qrcode';
 import { createLaunchOptions } from '../support/browser/chromium.js';
-import { getAmountField, getButton, getHeading, openTab } from '../support/browser/paymentSteps.js';
+import { getButton, getHeading, openTab } from '../support/browser/pageSteps.js';
+import { getAmountField } from '../support/browser/paymentSteps.js';
 import { createDynamicCode } from '../support/createDynamicCode.js';
 import { expect, test } from './fixtures.js';
 

@@ -1,13 +1,13 @@
 import { createBiometricClient } from '../../dev/client/createBiometricClient.js';
 import { CardEmulator } from '../../dev/standIns/card/CardEmulator.js';
+import { createCardHolder, openPoint, openReader } from '../support/browser/cardSteps.js';
 import {
-  createCardHolder,
-  findText,
-  getRow,
-  openPoint,
-  openReader,
-} from '../support/browser/cardSteps.js';
-import { enterPin, getButton, getHeading } from '../support/browser/paymentSteps.js';
+  getButton,
+  getHeading,
+  getRowByTitle,
+  getTextContaining,
+} from '../support/browser/pageSteps.js';
+import { enterPin } from '../support/browser/paymentSteps.js';
 import { touchCard, touchForeignTag } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
 import { expect, test } from './fixtures.js';
@@ -45,7 +45,7 @@ test('cards are assigned down the list, and reader mode takes the roll', async (
   await expect(getAlert(page)).toContainText(`Admitted${names[0]}`);
   await touchCard(page, cards[1]);
   await expect(getAlert(page)).toContainText(`Admitted${names[2]}`);
-  await expect(findText(page, '2 of 3 present')).toBeVisible();
+  await expect(getTextContaining(page, '2 of 3 present')).toBeVisible();
 
   await getButton(page, 'Close').click();
   await expect(page.getByRole('group', { name: 'Present: 2' })).toBeVisible();
@@ -102,15 +102,15 @@ test("leaving reader mode takes the administrator's authentication, also after a
   const page = await openReader(openApp, point, { standIns: { biometricPrompt: 'cancel' } });
   await getButton(page, 'Close').click();
   await getButton(page.getByRole('dialog'), 'Close').click();
-  await expect(findText(page, 'Ready for the next card')).toBeVisible();
+  await expect(getTextContaining(page, 'Ready for the next card')).toBeVisible();
 
   await page.reload();
-  await expect(findText(page, 'Ready for the next card')).toBeVisible();
+  await expect(getTextContaining(page, 'Ready for the next card')).toBeVisible();
   await getButton(page, 'Close').click();
   await enterPin(page, point.admin.pin);
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
   await page.reload();
-  await expect(getRow(page, 'Identification points')).toBeVisible();
+  await expect(getRowByTitle(page, 'Identification points')).toBeVisible();
 });
 
 test('a reader that requires a match asks for one after a tap or a printed code', async ({
@@ -147,18 +147,18 @@ test("the administrator blocks, replaces and takes back a member's card", async 
   const [pupil, newCard] = await Promise.all([createPupil(point), issueCard()]);
   const page = await openPoint(openApp, point);
   await getButton(page, 'Members').click();
-  await getRow(page, pupil.fullName).click();
+  await getRowByTitle(page, pupil.fullName).click();
 
-  await getRow(page, 'Block card').click();
-  await expect(getRow(page, 'Unblock card')).toBeVisible();
-  await getRow(page, 'Replace a lost card').click();
+  await getRowByTitle(page, 'Block card').click();
+  await expect(getRowByTitle(page, 'Unblock card')).toBeVisible();
+  await getRowByTitle(page, 'Replace a lost card').click();
   await getButton(page, 'Touch the new card').click();
   await touchCard(page, newCard);
-  await expect(getRow(page, 'Block card')).toBeVisible();
+  await expect(getRowByTitle(page, 'Block card')).toBeVisible();
   expect((await getCardDocument(pupil.card)).status).toBe('blocked');
 
-  await getRow(page, 'Take the card back').click();
+  await getRowByTitle(page, 'Take the card back').click();
   await getButton(page, 'Take back').click();
-  await expect(getRow(page, 'Assign a card')).toBeVisible();
+  await expect(getRowByTitle(page, 'Assign a card')).toBeVisible();
   expect((await getCardDocument(newCard)).status).toBe('issued');
 });

@@ -1,21 +1,16 @@
 import { createBiometricClient } from '../../dev/client/createBiometricClient.js';
 import { CardEmulator } from '../../dev/standIns/card/CardEmulator.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
+import { createCardHolder, createIssuer } from '../support/browser/cardSteps.js';
 import {
-  createCardHolder,
-  createIssuer,
-  findText,
-  getDialog,
-  getRow,
-} from '../support/browser/cardSteps.js';
-import {
-  getAmountField,
   getButton,
-  getConfirmButton,
+  getDialog,
   getHeading,
+  getRowByTitle,
+  getTextContaining,
   openTab,
-  scanCode,
-} from '../support/browser/paymentSteps.js';
+} from '../support/browser/pageSteps.js';
+import { getAmountField, getConfirmButton, scanCode } from '../support/browser/paymentSteps.js';
 import { loadCard, touchCard, touchForeignTag } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
 import { expect, test } from './fixtures.js';
@@ -23,7 +18,7 @@ import { expect, test } from './fixtures.js';
 async function selectCard(page, card) {
   await getButton(page, 'Touch card').click();
   await touchCard(page, card);
-  await expect(findText(page, 'Selected to pay or check in')).toBeVisible();
+  await expect(getTextContaining(page, 'Selected to pay or check in')).toBeVisible();
 }
 
 async function confirmPayment(page, amount) {
@@ -41,9 +36,9 @@ test('acceptance check 12: a tap at Touch card selects the card wallet as the so
   ]);
   const page = await openApp(holder);
   await getButton(page, 'Touch card').click();
-  await expect(findText(page, /^\d+ s left$/)).toBeVisible();
+  await expect(getTextContaining(page, /^\d+ s left$/)).toBeVisible();
   await touchCard(page, card);
-  await expect(findText(page, `Card wallet •••• ${last4}`)).toBeVisible();
+  await expect(getTextContaining(page, `Card wallet •••• ${last4}`)).toBeVisible();
 
   await page.scan(merchant.point.staticQr);
   await expect(getButton(page, 'Pay from: Card wallet')).toBeVisible();
@@ -59,10 +54,12 @@ test('a card is issued despite an interruption, linked, funded, and pays', async
 }) => {
   const blankCard = new CardEmulator();
   const issuerPage = await openApp(await createIssuer(backend));
-  await getRow(issuerPage, 'Issue cards').click();
+  await getRowByTitle(issuerPage, 'Issue cards').click();
   await getButton(issuerPage, 'Start issuing').click();
   await touchCard(issuerPage, blankCard, { fault: 'pullAway', faultyApduIndex: 20 });
-  await expect(findText(issuerPage, 'Interrupted. Touch it again to finish.')).toBeVisible();
+  await expect(
+    getTextContaining(issuerPage, 'Interrupted. Touch it again to finish.'),
+  ).toBeVisible();
   await touchCard(issuerPage, blankCard);
   await getButton(issuerPage, 'Card face').click();
   await expect(issuerPage.getByRole('img', { name: /^QR code of Card/ })).toBeVisible();
@@ -80,11 +77,11 @@ test('a card is issued despite an interruption, linked, funded, and pays', async
   await touchCard(page, card);
   await getButton(page, 'Link this card').click();
   await touchCard(page, card);
-  await getRow(page, 'Move money').click();
+  await getRowByTitle(page, 'Move money').click();
   await getAmountField(page).fill('80000');
   await getButton(page, 'Move money').click();
   await getButton(page, 'Done').click();
-  await expect(getRow(page, 'Move money')).toContainText('Balance 80,000');
+  await expect(getRowByTitle(page, 'Move money')).toContainText('Balance 80,000');
   await getButton(page, 'Back').click();
 
   await scanCode(page, merchant.point.staticQr);
@@ -93,7 +90,7 @@ test('a card is issued despite an interruption, linked, funded, and pays', async
   await touchCard(page, card);
   await expect(getButton(page, 'Pay from: Card wallet')).toBeVisible();
   await confirmPayment(page, 30_000);
-  await expect(findText(page, '49,997')).toBeVisible();
+  await expect(getTextContaining(page, '49,997')).toBeVisible();
   expect(await backend.getBalance(holder.walletId)).toBe(120_000);
 });
 
@@ -108,13 +105,13 @@ test("the card's biometrics confirm a payment, within the limit that the holder 
   await createBiometricClient(backend).enroll(holder, { card });
   const page = await openApp(holder);
   await openProfileLink(page, 'Card & biometrics');
-  await getRow(page, 'Spending limits').click();
+  await getRowByTitle(page, 'Spending limits').click();
   await page.getByRole('textbox', { name: 'Limit per day' }).fill('60000');
   await getButton(page, 'Save').click();
-  await expect(findText(page, 'Must be at least the limit per payment')).toBeVisible();
+  await expect(getTextContaining(page, 'Must be at least the limit per payment')).toBeVisible();
   await page.getByRole('textbox', { name: 'Limit per payment' }).fill('40000');
   await getButton(page, 'Save').click();
-  await expect(getRow(page, 'Spending limits')).toContainText('40,000');
+  await expect(getRowByTitle(page, 'Spending limits')).toContainText('40,000');
   await getButton(page, 'Back').click();
   await openTab(page, 'Home');
 
@@ -126,7 +123,7 @@ test("the card's biometrics confirm a payment, within the limit that the holder 
     await getButton(page, 'Take photo').click();
   }
   await payByFace(40_000);
-  await expect(findText(page, 'over the card’s limit per payment')).toBeVisible();
+  await expect(getTextContaining(page, 'over the card’s limit per payment')).toBeVisible();
   await getButton(page, 'Try again').click();
   await getButton(page, 'Touch a card to pay from it').click();
   await touchCard(page, card);
@@ -146,14 +143,14 @@ test('the card is the identity in a check-in, whether the touch or the scan come
 
   await selectCard(page, card);
   await page.scan(await points[0].getLiveCode());
-  await expect(findText(page, `Card •••• ${last4}`)).toBeVisible();
+  await expect(getTextContaining(page, `Card •••• ${last4}`)).toBeVisible();
   await getConfirmButton(page).click();
   await getButton(page, 'Done').click();
 
   await scanCode(page, await points[1].getLiveCode());
   await getButton(page, 'Check in with my card').click();
   await touchCard(page, card);
-  await expect(findText(page, `Card •••• ${last4}`)).toBeVisible();
+  await expect(getTextContaining(page, `Card •••• ${last4}`)).toBeVisible();
   backend.clock.advance(31_000);
   await getConfirmButton(page).click();
   await expect(getDialog(page, 'Touch card')).toBeVisible();
@@ -178,13 +175,13 @@ test("the printed code selects the holder's card wallet, and nobody else's", asy
   const { printedQr } = await createCardFactories(backend).getCardDocument(card);
   const page = await openApp(holder);
   await scanCode(page, printedQr);
-  await expect(findText(page, 'Selected to pay or check in')).toBeVisible();
+  await expect(getTextContaining(page, 'Selected to pay or check in')).toBeVisible();
   await page.scan(merchant.point.staticQr);
   await expect(getButton(page, 'Pay from: Card wallet')).toBeVisible();
 
   const strangerPage = await openApp(await backend.createUser());
   await scanCode(strangerPage, printedQr);
-  await expect(findText(strangerPage, 'This card belongs to someone else')).toBeVisible();
+  await expect(getTextContaining(strangerPage, 'This card belongs to someone else')).toBeVisible();
 });
 
 test('the holder blocks, unblocks, replaces and unlinks a card', async ({ backend, openApp }) => {
@@ -194,19 +191,19 @@ test('the holder blocks, unblocks, replaces and unlinks a card', async ({ backen
   const page = await openApp(holder);
   await openProfileLink(page, 'Card & biometrics');
 
-  await getRow(page, 'Block card').click();
-  await expect(getRow(page, 'Unblock card')).toBeVisible();
+  await getRowByTitle(page, 'Block card').click();
+  await expect(getRowByTitle(page, 'Unblock card')).toBeVisible();
   expect((await getWallet()).cardStatus).toBe('blocked');
-  await getRow(page, 'Unblock card').click();
-  await expect(getRow(page, 'Block card')).toBeVisible();
+  await getRowByTitle(page, 'Unblock card').click();
+  await expect(getRowByTitle(page, 'Block card')).toBeVisible();
 
-  await getRow(page, 'Replace a lost card').click();
+  await getRowByTitle(page, 'Replace a lost card').click();
   await getButton(page, 'Touch the new card').click();
   await touchCard(page, newCard);
-  await expect(findText(page, 'Card replaced')).toBeVisible();
+  await expect(getTextContaining(page, 'Card replaced')).toBeVisible();
   expect(await getWallet()).toMatchObject({ cardId: newCard.uid, balance: 300_000 });
 
-  await getRow(page, 'Unlink card').click();
+  await getRowByTitle(page, 'Unlink card').click();
   await getButton(page, 'Unlink').click();
   await expect(getButton(page, 'Link a card')).toBeVisible();
   expect(await backend.getBalance(holder.walletId)).toBe(400_000);
@@ -252,9 +249,9 @@ test('each bad touch gets a plain message and a retry, and the card still works'
     await getButton(page, 'Try again').click();
   }
   await page.setOffline(false);
-  await expect(findText(page, 'No connection')).toHaveCount(0);
+  await expect(getTextContaining(page, 'No connection')).toHaveCount(0);
   await touchCard(page, card);
-  await expect(findText(page, 'Selected to pay or check in')).toBeVisible();
+  await expect(getTextContaining(page, 'Selected to pay or check in')).toBeVisible();
 });
 
 test("the dev panel's card keeps its content across a reload", async ({ backend, openApp }) => {
@@ -265,10 +262,10 @@ test("the dev panel's card keeps its content across a reload", async ({ backend,
   const phone = page.frameLocator('iframe');
   await openTab(page, 'Cards');
   await getButton(page, 'Add: Another blank card').click();
-  await getRow(phone, 'Issue cards').click();
+  await getRowByTitle(phone, 'Issue cards').click();
   await getButton(phone, 'Start issuing').click();
   await getButton(page, 'Touch: Added card 1').click();
-  await findText(phone, 'is ready').waitFor();
+  await getTextContaining(phone, 'is ready').waitFor();
 
   await page.reload();
   await openTab(page, 'Cards');
@@ -276,6 +273,6 @@ test("the dev panel's card keeps its content across a reload", async ({ backend,
   await getButton(page, 'Touch: Added card 1').click();
   await getButton(phone, 'Link this card').click();
   await getButton(page, 'Touch: Added card 1').click();
-  await expect(getRow(phone, 'Block card')).toBeVisible();
-  await expect(findText(page, /active · Đỗ Quang Huy/)).toBeVisible();
+  await expect(getRowByTitle(phone, 'Block card')).toBeVisible();
+  await expect(getTextContaining(page, /active · Đỗ Quang Huy/)).toBeVisible();
 });

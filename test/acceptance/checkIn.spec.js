@@ -1,15 +1,15 @@
 import { MINUTE_MS } from '@tich/domain/time';
 import { createIdentificationClient } from '../../dev/client/createIdentificationClient.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
-import { getRow, getTile, scanAndConfirm } from '../support/browser/identificationSteps.js';
+import { getTile, scanAndConfirm } from '../support/browser/identificationSteps.js';
 import {
   getButton,
-  getConfirmButton,
   getDetailRow,
   getHeading,
+  getRow,
   getVisibleText,
-  scanCode,
-} from '../support/browser/paymentSteps.js';
+} from '../support/browser/pageSteps.js';
+import { getConfirmButton, scanCode } from '../support/browser/paymentSteps.js';
 import { expect, test } from './fixtures.js';
 
 const createPoint = (backend, fields) => createIdentificationClient(backend).createPoint(fields);

@@ -1,11 +1,7 @@
 import { linkBankAccount } from '../../dev/client/linkBankAccount.js';
 import { openProfileLink, verifyPhone } from '../support/browser/accountSteps.js';
-import {
-  getAmountField,
-  getButton,
-  getConfirmButton,
-  getHeading,
-} from '../support/browser/paymentSteps.js';
+import { getButton, getHeading } from '../support/browser/pageSteps.js';
+import { getAmountField, getConfirmButton } from '../support/browser/paymentSteps.js';
 import { expect, test } from './fixtures.js';
 
 async function confirmDeletion(page, actionLabel) {

@@ -1,25 +1,19 @@
-import { readFile } from 'node:fs/promises';
 import { MINUTE_MS } from '@tich/domain/time';
 import {
-  fillField,
   fillOrderLine,
-  getVisibleText,
   openOrder,
   openTill,
-  pressButton,
   submitOrder,
 } from '../support/browser/merchantSteps.js';
+import {
+  downloadFile,
+  fillField,
+  getTextContaining,
+  pressButton,
+} from '../support/browser/pageSteps.js';
 import { scanCode } from '../support/browser/paymentSteps.js';
 import { COFFEE_LINES, createShop } from '../support/merchantFixtures.js';
 import { expect, test } from './fixtures.js';
-
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, buttonName),
-  ]);
-  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
-}
 
 test('acceptance check 6: an order of 2 × 15,000 is paid, and the merchant receives 29,994', async ({
   backend,
@@ -35,14 +29,14 @@ test('acceptance check 6: an order of 2 × 15,000 is paid, and the merchant rece
 
   const phone = await openApp(payer);
   await scanCode(phone, order.qrPayload);
-  await expect(getVisibleText(phone, 'Cà phê Góc Phố')).toBeVisible();
-  await expect(getVisibleText(phone, '2 × Cà phê đen')).toBeVisible();
+  await expect(getTextContaining(phone, 'Cà phê Góc Phố')).toBeVisible();
+  await expect(getTextContaining(phone, '2 × Cà phê đen')).toBeVisible();
   await pressButton(phone, 'Confirm 30,003 ₫');
   await expect(phone.getByRole('heading', { name: 'Paid' })).toBeVisible();
-  await expect(getVisibleText(phone, '2 × Cà phê đen')).toBeVisible();
+  await expect(getTextContaining(phone, '2 × Cà phê đen')).toBeVisible();
 
   await expect(till.getByRole('heading', { name: 'Paid' })).toBeVisible();
-  await expect(getVisibleText(till, '29,994 ₫')).toBeVisible();
+  await expect(getTextContaining(till, '29,994 ₫')).toBeVisible();
   await expect.poll(() => till.getStandIn('spokenTexts')).toEqual(['Received 30000 dong']);
   expect(await backend.getBalance(merchant.walletId)).toBe(30_000 - 6);
 });
@@ -66,7 +60,7 @@ test('acceptance check 7: an order from 16 minutes ago shows "Order expired"', a
 
   await pressButton(till, 'Create it again');
   await expect(till.getByRole('heading', { name: 'Order 0002' })).toBeVisible();
-  await expect(getVisibleText(till, '2 × Cà phê đen')).toBeVisible();
+  await expect(getTextContaining(till, '2 × Cà phê đen')).toBeVisible();
 });
 
 test('a bad order line is marked where it stands, and nothing typed is lost', async ({
@@ -101,8 +95,8 @@ test('a bad order line is marked where it stands, and nothing typed is lost', as
   await expect(till.getByRole('alert')).toContainText('No connection');
   await till.setOffline(false);
   await pressButton(till, 'Create order');
-  await expect(getVisibleText(till, '2 × Cà phê đen')).toBeVisible();
-  await expect(getVisibleText(till, '36,000 ₫')).toBeVisible();
+  await expect(getTextContaining(till, '2 × Cà phê đen')).toBeVisible();
+  await expect(getTextContaining(till, '36,000 ₫')).toBeVisible();
 });
 
 test("a payment is shown, and spoken in the app's language until it is muted", async ({
@@ -115,7 +109,7 @@ test("a payment is shown, and spoken in the app's language until it is muted", a
   await payAmount(11_000);
   const till = await openApp(merchant);
   await openTill(till);
-  await expect(getVisibleText(till, '+11,000 ₫')).toBeVisible();
+  await expect(getTextContaining(till, '+11,000 ₫')).toBeVisible();
   await till.changeLanguage('vi');
   await payAmount(25_000);
   await expect(till.getByText('Đã nhận 25.000 ₫ từ Nguyễn Văn An')).toBeVisible();
@@ -123,8 +117,8 @@ test("a payment is shown, and spoken in the app's language until it is muted", a
   await till.getByRole('switch').click();
   await payAmount(40_000);
   await expect(till.getByText('Đã nhận 40.000 ₫ từ Nguyễn Văn An')).toBeVisible();
-  await expect(getVisibleText(till, '76.000 ₫')).toBeVisible();
-  await expect(getVisibleText(till, '+40.000 ₫')).toBeVisible();
+  await expect(getTextContaining(till, '76.000 ₫')).toBeVisible();
+  await expect(getTextContaining(till, '+40.000 ₫')).toBeVisible();
   expect(await till.getStandIn('spokenTexts')).toEqual(['Đã nhận 25000 đồng']);
 });
 
@@ -151,7 +145,7 @@ test("a printed code follows its point's new name, and is refused once the point
     pressButton(phone, 'Photo'),
   ]);
   await chooser.setFiles({ name: fileName, mimeType: 'image/png', buffer: bytes });
-  await expect(getVisibleText(phone, 'Cà phê Hàng Bạc')).toBeVisible();
+  await expect(getTextContaining(phone, 'Cà phê Hàng Bạc')).toBeVisible();
 
   await pressButton(till, 'Edit point');
   await pressButton(till, 'Archive point');
@@ -191,7 +185,7 @@ test('a partial refund reaches both statements and the totals', async ({ backend
   const phone = await openApp(payer);
   await pressButton(phone, /Refund.*\+10,000/);
   await pressButton(phone, 'Original payment');
-  await expect(getVisibleText(phone, '2 × Cà phê đen')).toBeVisible();
+  await expect(getTextContaining(phone, '2 × Cà phê đen')).toBeVisible();
   await expect(phone.getByRole('heading', { name: '10,000 ₫ refunded' })).toBeVisible();
   expect(await backend.getBalance(payer.walletId)).toBe(1_000_000 - 30_003 + 10_000);
 });

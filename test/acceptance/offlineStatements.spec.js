@@ -1,5 +1,6 @@
 import { DAY_MS } from '@tich/domain/time';
 import { createBankFundedUser } from '../support/bankFixtures.js';
+import { getTextContaining } from '../support/browser/pageSteps.js';
 import {
   chooseFilter,
   choosePeriod,
@@ -43,7 +44,7 @@ test('an offline cold start shows stale wallets and statements, scans, and does 
   await page.scan(merchant.point.staticQr);
   await page.getByRole('textbox', { name: 'Amount' }).fill('20000');
   await page.getByRole('button', { name: /^Confirm/ }).click();
-  await expect(page.getByText('No connection').filter({ visible: true }).first()).toBeVisible();
+  await expect(getTextContaining(page, 'No connection').first()).toBeVisible();
   expect(await backend.getBalance(payer.walletId)).toBe(569_967);
 });
 

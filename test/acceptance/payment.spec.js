@@ -1,15 +1,17 @@
 import QRCode from 'qrcode';
 import { createBankPayee } from '../support/bankFixtures.js';
 import {
-  enterPin,
-  getAmountField,
   getButton,
-  getConfirmButton,
   getDetailRow,
   getHeading,
   getVisibleText,
-  openStaticPayment,
   openTab,
+} from '../support/browser/pageSteps.js';
+import {
+  enterPin,
+  getAmountField,
+  getConfirmButton,
+  openStaticPayment,
   scanCode,
 } from '../support/browser/paymentSteps.js';
 import { createDynamicCode } from '../support/createDynamicCode.js';

@@ -1,10 +1,5 @@
-import {
-  getButton,
-  getConfirmButton,
-  getHeading,
-  openStaticPayment,
-  scanCode,
-} from '../support/browser/paymentSteps.js';
+import { getButton, getHeading } from '../support/browser/pageSteps.js';
+import { getConfirmButton, openStaticPayment, scanCode } from '../support/browser/paymentSteps.js';
 import { createDynamicCode } from '../support/createDynamicCode.js';
 import { expect, test } from './fixtures.js';
 

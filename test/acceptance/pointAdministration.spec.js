@@ -12,8 +12,6 @@ import {
 import { assertRefused } from '../support/assertions.js';
 import {
   chooseRosterFile,
-  getRow,
-  getTextbox,
   openPoint,
   readDisplayedCode,
 } from '../support/browser/identificationSteps.js';
@@ -21,9 +19,11 @@ import {
   getButton,
   getDetailRow,
   getHeading,
+  getRow,
+  getTextbox,
   getVisibleText,
   openTab,
-} from '../support/browser/paymentSteps.js';
+} from '../support/browser/pageSteps.js';
 import { createRosterCsv } from '../support/createRosterCsv.js';
 import { expect, test } from './fixtures.js';
 

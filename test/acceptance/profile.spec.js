@@ -8,15 +8,13 @@ import {
   verifyPhone,
 } from '../support/browser/accountSteps.js';
 import {
-  enterPin,
   getButton,
-  getConfirmButton,
   getDetailRow,
   getHeading,
   getVisibleText,
   openTab,
-  scanCode,
-} from '../support/browser/paymentSteps.js';
+} from '../support/browser/pageSteps.js';
+import { enterPin, getConfirmButton, scanCode } from '../support/browser/paymentSteps.js';
 import { createDynamicCode } from '../support/createDynamicCode.js';
 import { registerOtherDevice } from '../support/registerOtherDevice.js';
 import { expect, test } from './fixtures.js';

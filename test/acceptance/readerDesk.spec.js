@@ -1,13 +1,12 @@
 import { createBiometricClient } from '../../dev/client/createBiometricClient.js';
 import { takePhoto } from '../support/browser/biometricSteps.js';
+import { createCardHolder, openPoint, openReader } from '../support/browser/cardSteps.js';
 import {
-  createCardHolder,
-  findText,
-  getRow,
-  openPoint,
-  openReader,
-} from '../support/browser/cardSteps.js';
-import { getButton, getHeading } from '../support/browser/paymentSteps.js';
+  getButton,
+  getHeading,
+  getRowByTitle,
+  getTextContaining,
+} from '../support/browser/pageSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
 import { expect, test } from './fixtures.js';
@@ -46,7 +45,7 @@ test('a card that is passed back says so, and the result can be dismissed', asyn
   await checkInAtReader(point, card);
   await touchCard(page, card);
   await expect(page.getByRole('alert')).toContainText('Going in · Already checked in');
-  await getRow(page, 'Ready for the next card').click();
+  await getRowByTitle(page, 'Ready for the next card').click();
   await expect(getButton(page, 'Scan the code on a card')).toBeVisible();
 });
 
@@ -65,13 +64,13 @@ test("reader mode announces none of the administrator's own takings", async ({
 
   await payMerchant();
   await touchCard(page, card);
-  await expect(findText(page, '1 of 1 present')).toBeVisible();
-  expect(await findText(page, payer.fullName).count()).toBe(0);
+  await expect(getTextContaining(page, '1 of 1 present')).toBeVisible();
+  expect(await getTextContaining(page, payer.fullName).count()).toBe(0);
 
   await getButton(page, 'Close').click();
   await expect(getButton(page, 'Start card reader')).toBeVisible();
   await payMerchant();
-  await expect(findText(page, payer.fullName)).toBeVisible();
+  await expect(getTextContaining(page, payer.fullName)).toBeVisible();
 });
 
 test('a card that went to the wrong pupil is taken back from the list', async ({
@@ -87,12 +86,12 @@ test('a card that went to the wrong pupil is taken back from the list', async ({
   await touchCard(page, card);
   await expect(getHeading(page, 'Everyone has a card')).toBeVisible();
 
-  await getRow(page, fullName).click();
-  await getRow(page, 'Take the card back').click();
+  await getRowByTitle(page, fullName).click();
+  await getRowByTitle(page, 'Take the card back').click();
   await getButton(page, 'Take back').click();
-  await expect(getRow(page, 'Assign a card')).toBeVisible();
+  await expect(getRowByTitle(page, 'Assign a card')).toBeVisible();
   await getButton(page, 'Back').click();
-  await expect(getRow(page, fullName)).toContainText('No card');
+  await expect(getRowByTitle(page, fullName)).toContainText('No card');
 });
 
 test("a colleague learns why a shared card's biometrics are out of reach", async ({
@@ -109,6 +108,8 @@ test("a colleague learns why a shared card's biometrics are out of reach", async
 
   const page = await openPoint(openApp, { ...gate, admin: colleague });
   await getButton(page, 'Members').click();
-  await getRow(page, fullName).click();
-  await expect(findText(page, 'also used at a point that you do not manage')).toBeVisible();
+  await getRowByTitle(page, fullName).click();
+  await expect(
+    getTextContaining(page, 'also used at a point that you do not manage'),
+  ).toBeVisible();
 });

@@ -3,15 +3,19 @@ import { createIdentificationClient } from '../../dev/client/createIdentificatio
 import { createPhone, openProfileLink } from '../support/browser/accountSteps.js';
 import {
   chooseRosterFile,
-  downloadText,
-  getRow,
-  getTextbox,
   getTile,
   openPoint,
   readDisplayedCode,
   scanAndConfirm,
 } from '../support/browser/identificationSteps.js';
-import { getButton, getHeading, getVisibleText } from '../support/browser/paymentSteps.js';
+import {
+  downloadText,
+  getButton,
+  getHeading,
+  getRow,
+  getTextbox,
+  getVisibleText,
+} from '../support/browser/pageSteps.js';
 import { createRosterCsv } from '../support/createRosterCsv.js';
 import { createWorkbook } from '../support/createWorkbook.js';
 import { expect, test } from './fixtures.js';

@@ -7,13 +7,8 @@ import {
   submitPhone,
   verifyPhone,
 } from '../support/browser/accountSteps.js';
-import {
-  enterPin,
-  getButton,
-  getHeading,
-  getVisibleText,
-  openTab,
-} from '../support/browser/paymentSteps.js';
+import { getButton, getHeading, getVisibleText, openTab } from '../support/browser/pageSteps.js';
+import { enterPin } from '../support/browser/paymentSteps.js';
 import { expect, test } from './fixtures.js';
 
 const PIN = '481593';

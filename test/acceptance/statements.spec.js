@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
+import { downloadFile, downloadText, getVisibleText } from '../support/browser/pageSteps.js';
 import {
   chooseFilter,
   choosePeriod,
@@ -11,14 +11,8 @@ import { createBankFundedUser, createBankPayee } from '../support/bankFixtures.j
 import { createStatementHistory, insertTransactions } from '../support/statementFixtures.js';
 import { expect, test } from './fixtures.js';
 
-async function downloadFile(page, buttonName) {
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  return readFile(await (await downloadEvent).path());
-}
-
 async function exportRows(page) {
-  const text = (await downloadFile(page, 'Export')).toString();
+  const text = await downloadText(page, /Export/);
   return Papa.parse(text, { header: true }).data;
 }
 
@@ -91,21 +85,20 @@ test('shows a transaction in full and shares it as a picture', async ({ backend,
   const { payer, merchant } = await createStatementHistory(backend);
   const [{ reference }] = await backend.listTransactions(payer.uid);
   const page = await openApp(payer);
-  const locateText = (text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
   await openStatements(page);
   await locateStatementRows(page).first().click();
   await expect(page.getByRole('heading', { name: 'Paid' })).toBeVisible();
   for (const text of [merchant.point.name, '2 × Cà phê đen', '3 ₫', 'Face or fingerprint']) {
-    await expect(locateText(text)).toBeVisible();
+    await expect(getVisibleText(page, text)).toBeVisible();
   }
-  await expect(locateText(new RegExp(Array.from(reference).join(' ?')))).toBeVisible();
-  const image = await downloadFile(page, 'Share receipt');
+  await expect(getVisibleText(page, new RegExp(Array.from(reference).join(' ?')))).toBeVisible();
+  const { bytes: image } = await downloadFile(page, 'Share receipt');
   expect(image.toString('latin1', 1, 4)).toBe('PNG');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await locateStatementRows(page).nth(1).click();
-  await expect(locateText('Tiền ăn trưa')).toBeVisible();
+  await expect(getVisibleText(page, 'Tiền ăn trưa')).toBeVisible();
 });
 
 test('exports the filtered rows, with a formula kept as text', async ({ backend, openApp }) => {

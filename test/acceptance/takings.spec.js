@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tich/domain/time';
-import { getVisibleText, openTill, pressButton } from '../support/browser/merchantSteps.js';
-import { getHeading } from '../support/browser/paymentSteps.js';
+import { openTill } from '../support/browser/merchantSteps.js';
+import { getHeading, getTextContaining, pressButton } from '../support/browser/pageSteps.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { expect, test } from './fixtures.js';
 
@@ -17,11 +17,11 @@ test("the day's total counts points that the list has not loaded, and restarts a
 
   const till = await openApp(merchant);
   await pressButton(till, /^My points/);
-  await expect(getVisibleText(till, '38,000 ₫')).toBeVisible();
+  await expect(getTextContaining(till, '38,000 ₫')).toBeVisible();
   await pressButton(till, /^Cà phê Góc Phố/);
-  await expect(getVisibleText(till, '1 payment')).toBeVisible();
+  await expect(getTextContaining(till, '1 payment')).toBeVisible();
   await till.setStandIn('clockOffsetMs', DAY_MS);
-  await expect(getVisibleText(till, '0 payments')).toBeVisible();
+  await expect(getTextContaining(till, '0 payments')).toBeVisible();
 
   await pressButton(till, 'Statement');
   await pressButton(till, /^Point/);
@@ -72,10 +72,10 @@ test("the till follows orders that the merchant's other phone opens and cancels"
   const { id: orderId } = await createOrder();
   const till = await openApp(merchant);
   await openTill(till);
-  await expect(getVisibleText(till, 'Order 0001')).toBeVisible();
-  await expect(getVisibleText(till, 'No payments yet')).toBeVisible();
+  await expect(getTextContaining(till, 'Order 0001')).toBeVisible();
+  await expect(getTextContaining(till, 'No payments yet')).toBeVisible();
   await createOrder();
   await merchant.call('cancelOrder', { orderId });
-  await expect(getVisibleText(till, 'Order 0002')).toBeVisible();
-  await expect(getVisibleText(till, 'Order 0001')).toHaveCount(0);
+  await expect(getTextContaining(till, 'Order 0002')).toBeVisible();
+  await expect(getTextContaining(till, 'Order 0001')).toHaveCount(0);
 });

@@ -1,9 +1,5 @@
-import {
-  createAmountOrder,
-  getVisibleText,
-  openOrder,
-  pressButton,
-} from '../support/browser/merchantSteps.js';
+import { createAmountOrder, openOrder } from '../support/browser/merchantSteps.js';
+import { getTextContaining, pressButton } from '../support/browser/pageSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { createCardHolder } from '../support/tillFixtures.js';
@@ -77,6 +73,6 @@ test("a merchant scans a customer's card first, and then makes the order", async
   await till.scan(holder.printedQr);
   await pressButton(till, /^Cà phê Góc Phố/);
   await createAmountOrder(till, 45_000);
-  await expect(getVisibleText(till, 'Request sent to the holder')).toBeVisible();
+  await expect(getTextContaining(till, 'Request sent to the holder')).toBeVisible();
   expect(await holder.listPaymentRequests()).toMatchObject([{ amount: 45_000 }]);
 });

@@ -7,7 +7,8 @@ import {
   submitPhone,
   verifyPhone,
 } from '../support/browser/accountSteps.js';
-import { enterPin, getButton } from '../support/browser/paymentSteps.js';
+import { getButton } from '../support/browser/pageSteps.js';
+import { enterPin } from '../support/browser/paymentSteps.js';
 import { captureWithText } from './captureWithText.js';
 
 test('registration', async ({ backend, openApp }) => {

@@ -7,8 +7,8 @@ import {
   enterBankAccount,
   enterBankCode,
   openBankAccounts,
-  pressButton,
 } from '../support/browser/bankingSteps.js';
+import { getButton, pressButton } from '../support/browser/pageSteps.js';
 import { captureDialog } from './captureDialog.js';
 import { captureScreen } from './captureScreen.js';
 import { captureWithText } from './captureWithText.js';
@@ -23,10 +23,10 @@ test('bank accounts', async ({ backend, openApp }) => {
   await captureWithText(page, 'add-invalid', 'Choose your bank.');
   await pressButton(page, /^Bank:/);
   await captureWithText(page, 'add-banks', 'Techcombank');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').first().click();
   await pressButton(page, /Scan your VietQR code/);
   await captureWithText(page, 'add-scan', 'Photo');
-  await pressButton(page, 'Close');
+  await getButton(page, 'Close').first().click();
   await enterBankAccount(page, createBankPayee().accountNumber);
   await captureWithText(page, 'add-holder', 'Account holder');
   await pressButton(page, 'Link this account');
@@ -48,7 +48,7 @@ test('deposit and withdraw', async ({ backend, openApp }) => {
   const { accountNumber } = await linkBankAccount(backend.bank, user);
   backend.bank.setBehavior({ accountNumber, transfer: 'refusing', confirmDelayMs: 600_000 });
   const page = await openApp(user);
-  await pressButton(page, 'Deposit');
+  await getButton(page, 'Deposit').first().click();
   await pressButton(page, '500,000');
   await captureScreen(page, 'deposit');
   await pressButton(page, 'Back');
@@ -61,7 +61,7 @@ test('deposit and withdraw', async ({ backend, openApp }) => {
   await captureWithText(page, 'withdraw-refused', 'The bank refused this transfer.');
 
   const debtorPage = await openApp(await createIndebtedUser(backend));
-  await pressButton(debtorPage, 'Deposit');
+  await getButton(debtorPage, 'Deposit').first().click();
   await captureWithText(debtorPage, 'deposit-receivable', 'The bank took back money');
 });
 

@@ -2,15 +2,14 @@ import { createBiometricClient } from '../../dev/client/createBiometricClient.js
 import { test } from '../acceptance/fixtures.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
 import { giveConsent, takeEnrollmentPhotos, takePhoto } from '../support/browser/biometricSteps.js';
+import { createCardHolder, openPoint, openReader } from '../support/browser/cardSteps.js';
 import {
-  createCardHolder,
-  findText,
+  getButton,
   getDialog,
-  getRow,
-  openPoint,
-  openReader,
-} from '../support/browser/cardSteps.js';
-import { getButton, openTab } from '../support/browser/paymentSteps.js';
+  getRowByTitle,
+  getTextContaining,
+  openTab,
+} from '../support/browser/pageSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
 import { captureScreen } from './captureScreen.js';
@@ -27,7 +26,7 @@ test('enrolment and removal', async ({ backend, openApp }) => {
   await getButton(page, 'Open settings').click();
   await captureScreen(page, 'capture-face');
   await takePhoto(page, 'blurred');
-  await findText(page, 'The photo is blurred').waitFor();
+  await getTextContaining(page, 'The photo is blurred').waitFor();
   await captureScreen(page, 'capture-advice');
 
   await takeEnrollmentPhotos(page, 'face');
@@ -35,12 +34,12 @@ test('enrolment and removal', async ({ backend, openApp }) => {
   await captureScreen(page, 'save-to-card');
   await getButton(page, 'Save to card').click();
   await touchCard(page, card);
-  await getRow(page, 'Face').waitFor();
+  await getRowByTitle(page, 'Face').waitFor();
   await captureScreen(page, 'section', { height: 1100 });
 
-  await getRow(page, 'Face').click();
+  await getRowByTitle(page, 'Face').click();
   await captureScreen(page, 'template-sheet');
-  await getRow(page, 'Remove: ').click();
+  await getRowByTitle(page, 'Remove: ').click();
   await getButton(page, 'Remove').click();
   await getButton(page, 'Wipe from card').waitFor();
   await captureScreen(page, 'wipe-offer');
@@ -57,7 +56,7 @@ test('matching at a reader', async ({ backend, openApp }) => {
   await captureScreen(page, 'prompt-fingerprint');
   await openTab(page, 'Hand');
   await takePhoto(page, 'other');
-  await findText(page, 'No match').waitFor();
+  await getTextContaining(page, 'No match').waitFor();
   await captureScreen(page, 'prompt-mismatch');
   await page.setOffline(true);
   await captureScreen(page, 'prompt-offline');

@@ -5,11 +5,11 @@ import { openProfileLink } from '../support/browser/accountSteps.js';
 import {
   createCardHolder,
   createIssuer,
-  getRow,
   openPoint,
   openReader,
 } from '../support/browser/cardSteps.js';
-import { getAmountField, getButton, scanCode } from '../support/browser/paymentSteps.js';
+import { getButton, getRowByTitle } from '../support/browser/pageSteps.js';
+import { getAmountField, scanCode } from '../support/browser/paymentSteps.js';
 import { touchCard, touchForeignTag } from '../support/cardDriver.js';
 import { createCardFactories } from '../support/startCardBackend.js';
 import { captureDialog } from './captureDialog.js';
@@ -55,24 +55,24 @@ test('Card & biometrics', async ({ backend, openApp }) => {
   await getButton(page, 'Link a card').click();
   await captureWithText(page, 'card-link', 's left');
   await touchCard(page, card);
-  await getRow(page, 'Spending limits').click();
+  await getRowByTitle(page, 'Spending limits').click();
   await captureWithText(page, 'card-limits', 'Spent by card today');
   await getButton(page, 'Back').click();
-  await getRow(page, 'Move money').click();
+  await getRowByTitle(page, 'Move money').click();
   await getAmountField(page).fill('200000');
   await captureScreen(page, 'card-move-money');
   await getButton(page, 'Move money').click();
   await captureWithText(page, 'card-moved', 'Share receipt');
   await getButton(page, 'Done').click();
   await captureWithText(page, 'card-linked', 'Manage card', { height: 1200 });
-  await getRow(page, 'Block card').click();
+  await getRowByTitle(page, 'Block card').click();
   await captureWithText(page, 'card-blocked', 'Unblock card');
-  await captureDialog(page, 'card-unlink', getRow(page, 'Unlink card'));
+  await captureDialog(page, 'card-unlink', getRowByTitle(page, 'Unlink card'));
 });
 
 test('Issue cards', async ({ backend, openApp }) => {
   const page = await openApp(await createIssuer(backend));
-  await getRow(page, 'Issue cards').click();
+  await getRowByTitle(page, 'Issue cards').click();
   await captureWithText(page, 'issue-empty', 'No cards issued yet');
   await getButton(page, 'Start issuing').click();
   await touchCard(page, new CardEmulator(), { fault: 'pullAway', faultyApduIndex: 20 });
@@ -98,7 +98,7 @@ test('Assign cards', async ({ backend, openApp }) => {
   await getButton(page, 'Skip').click();
   await captureWithText(page, 'assign-end', 'End of the list');
   await getButton(page, 'Done').click();
-  await getRow(page, 'Nguyễn Bảo An').click();
+  await getRowByTitle(page, 'Nguyễn Bảo An').click();
   await captureWithText(page, 'assign-member', 'Take the card back', { height: 1200 });
 });
 

@@ -2,13 +2,8 @@ import { MINUTE_MS } from '@tich/domain/time';
 import { createIdentificationClient } from '../../dev/client/createIdentificationClient.js';
 import { test } from '../acceptance/fixtures.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
-import { getRow } from '../support/browser/identificationSteps.js';
-import {
-  getButton,
-  getConfirmButton,
-  getHeading,
-  scanCode,
-} from '../support/browser/paymentSteps.js';
+import { getButton, getHeading, getRow } from '../support/browser/pageSteps.js';
+import { getConfirmButton, scanCode } from '../support/browser/paymentSteps.js';
 import { captureScreen } from './captureScreen.js';
 
 test('checking in', async ({ backend, openApp }) => {

@@ -4,14 +4,14 @@ import { createIdentificationClient } from '../../dev/client/createIdentificatio
 import { CLASS_ROSTER_CSV, PUPILS } from '../../dev/samples/classRoster.js';
 import { test } from '../acceptance/fixtures.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
+import { chooseRosterFile, getTile, openPoint } from '../support/browser/identificationSteps.js';
 import {
-  chooseRosterFile,
+  getButton,
+  getHeading,
   getRow,
+  getTextContaining,
   getTextbox,
-  getTile,
-  openPoint,
-} from '../support/browser/identificationSteps.js';
-import { getButton, getHeading } from '../support/browser/paymentSteps.js';
+} from '../support/browser/pageSteps.js';
 import { captureScreen } from './captureScreen.js';
 
 const ARRIVAL_MINUTES_AGO = [42, 28, 27, 22, 21, 21, 16, 4];
@@ -19,7 +19,7 @@ const ARRIVAL_MINUTES_AGO = [42, 28, 27, 22, 21, 21, 16, 4];
 /** Presses the button `buttonName`, waits for `text`, and captures the screen. */
 async function captureAfter(page, buttonName, text, ...captureArguments) {
   await getButton(page, buttonName).click();
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await getTextContaining(page, text).first().waitFor();
   await captureScreen(page, ...captureArguments);
 }
 
@@ -126,6 +126,6 @@ test('running a car park', async ({ backend, openApp }) => {
   await getHeading(page, 'Arrivals').waitFor();
   await captureScreen(page, 'today-parking');
   await page.setOffline(true);
-  await page.getByText('Last updated').filter({ visible: true }).waitFor();
+  await getTextContaining(page, 'Last updated').waitFor();
   await captureScreen(page, 'today-offline');
 });

@@ -1,14 +1,8 @@
 import { DAY_MS } from '@tich/domain/time';
 import { test } from '../acceptance/fixtures.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
-import {
-  fillField,
-  fillOrderLine,
-  openOrder,
-  openTill,
-  pressButton,
-} from '../support/browser/merchantSteps.js';
-import { getButton } from '../support/browser/paymentSteps.js';
+import { fillOrderLine, openOrder, openTill } from '../support/browser/merchantSteps.js';
+import { fillField, getButton, pressButton } from '../support/browser/pageSteps.js';
 import { touchCard } from '../support/cardDriver.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { approveMerchant, createCardHolder } from '../support/tillFixtures.js';

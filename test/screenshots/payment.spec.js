@@ -1,11 +1,10 @@
 import { test } from '../acceptance/fixtures.js';
 import { createBankPayee } from '../support/bankFixtures.js';
+import { getButton, openTab } from '../support/browser/pageSteps.js';
 import {
   enterPin,
-  getButton,
   getConfirmButton,
   openStaticPayment,
-  openTab,
   scanCode,
 } from '../support/browser/paymentSteps.js';
 import { createShop } from '../support/merchantFixtures.js';

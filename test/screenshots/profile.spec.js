@@ -1,6 +1,6 @@
 import { test } from '../acceptance/fixtures.js';
 import { openProfileLink } from '../support/browser/accountSteps.js';
-import { getButton, openTab } from '../support/browser/paymentSteps.js';
+import { getButton, openTab } from '../support/browser/pageSteps.js';
 import { registerOtherDevice } from '../support/registerOtherDevice.js';
 import { captureDialog } from './captureDialog.js';
 import { captureWithText } from './captureWithText.js';

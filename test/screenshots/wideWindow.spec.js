@@ -1,6 +1,7 @@
 import { sizes } from '../../src/constants/theme.js';
 import { expect, test } from '../acceptance/fixtures.js';
-import { getButton, getVisibleText, openTab, scanCode } from '../support/browser/paymentSteps.js';
+import { getButton, getVisibleText, openTab } from '../support/browser/pageSteps.js';
+import { scanCode } from '../support/browser/paymentSteps.js';
 import { createShop } from '../support/merchantFixtures.js';
 import { saveScreenshot } from './captureScreen.js';
 

@@ -1,5 +1,6 @@
 import { createDigits } from '../../../backend/utils/ids.js';
-import { enterPin, getButton, getHeading, openTab } from './paymentSteps.js';
+import { getButton, getHeading, openTab } from './pageSteps.js';
+import { enterPin } from './paymentSteps.js';
 
 export const createPhone = () => `+8491${createDigits(7)}`;
 

@@ -1,5 +1,6 @@
-export const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).first().click();
+import { getCodeField, openProfileLink } from './accountSteps.js';
+import { getButton, pressButton } from './pageSteps.js';
+import { getAmountField, getConfirmButton } from './paymentSteps.js';
 
 /** Fills in Add bank account and asks for the holder's name. */
 export async function enterBankAccount(page, accountNumber) {
@@ -11,17 +12,14 @@ export async function enterBankAccount(page, accountNumber) {
 }
 
 export async function enterBankCode(page, code) {
-  await page.getByRole('textbox', { name: 'One-time code' }).fill(code);
+  await getCodeField(page).fill(code);
 }
 
 /** From Home, opens `title`, Deposit or Withdraw, and confirms `amount`. */
 export async function confirmFunding(page, title, amount) {
-  await pressButton(page, title);
-  await page.getByRole('textbox', { name: 'Amount' }).fill(String(amount));
-  await page.getByRole('button', { name: /^Confirm/ }).click();
+  await getButton(page, title).first().click();
+  await getAmountField(page).fill(String(amount));
+  await getConfirmButton(page).click();
 }
 
-export async function openBankAccounts(page) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: /Bank accounts/ }).click();
-}
+export const openBankAccounts = (page) => openProfileLink(page, /Bank accounts/);

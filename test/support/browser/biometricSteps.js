@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { ENROLLMENT_CAPTURE_COUNTS } from '@tich/domain/biometrics';
-import { getButton, getVisibleText } from './paymentSteps.js';
+import { getButton, getVisibleText } from './pageSteps.js';
 
 /** `source` is a value of the stand-in `captureSource`. */
 export async function takePhoto(page, source = 'same') {

@@ -1,12 +1,5 @@
 import { createCardFactories } from '../startCardBackend.js';
-import { getButton } from './paymentSteps.js';
-
-export const getRow = (scope, title) =>
-  scope.getByRole('button', { name: new RegExp(`^${title}`) });
-
-export const findText = (scope, text) => scope.getByText(text).filter({ visible: true });
-
-export const getDialog = (page, name) => page.getByRole('dialog', { name });
+import { getButton, getRowByTitle } from './pageSteps.js';
 
 /** Returns a user with 100,000 in the phone wallet and 300,000 in the wallet of a linked `card`. */
 export async function createCardHolder(backend) {
@@ -24,8 +17,8 @@ export async function createIssuer(backend) {
 /** Opens the administrator's app on the screen of `point`. */
 export async function openPoint(openApp, point, options) {
   const page = await openApp(point.admin, options);
-  await getRow(page, 'Identification points').click();
-  await getRow(page, point.name).click();
+  await getRowByTitle(page, 'Identification points').click();
+  await getRowByTitle(page, point.name).click();
   return page;
 }
 

@@ -1,12 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { getButton, getConfirmButton, scanCode } from './paymentSteps.js';
+import { getButton, getRow } from './pageSteps.js';
+import { getConfirmButton, scanCode } from './paymentSteps.js';
 
 export const getTile = (page, name) => page.getByRole('group', { name, exact: true });
-
-export const getTextbox = (scope, name) => scope.getByRole('textbox', { name, exact: true });
-
-/** A row of a list, by any part of its text. */
-export const getRow = (scope, name) => scope.getByRole('button', { name });
 
 /** Goes from Home to a tab of one of the administrator's points. */
 export async function openPoint(page, pointName, tabName = 'Today') {
@@ -38,11 +33,4 @@ export async function chooseRosterFile(page, name, content) {
   await getButton(page, 'Choose a file').click();
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
   await (await fileChooser).setFiles(file);
-}
-
-/** Presses an export button, and returns the text of the file that it shares. */
-export async function downloadText(page, buttonName) {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFile(await (await download).path(), 'utf8');
 }

@@ -1,17 +1,4 @@
-import { getButton } from './paymentSteps.js';
-
-export function pressButton(scope, name) {
-  return getButton(scope, name).click();
-}
-
-export function fillField(scope, name, text) {
-  return scope.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-/** Matches text on the top screen only, since the stack keeps the others mounted. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
+import { fillField, pressButton } from './pageSteps.js';
 
 export async function openTill(page) {
   await pressButton(page, /^My points/);

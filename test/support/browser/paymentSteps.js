@@ -1,19 +1,8 @@
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-
-export const getHeading = (scope, name) => scope.getByRole('heading', { name, exact: true });
-
-/** The screens below the top one stay in the page, so a text is looked for only where it shows. */
-export const getVisibleText = (scope, text) =>
-  scope.getByText(text, { exact: true }).filter({ visible: true });
-
-/** The DetailRow that has `label`. Its text is the label followed by the value. */
-export const getDetailRow = (page, label) => getVisibleText(page, label).locator('..');
+import { getButton, openTab } from './pageSteps.js';
 
 export const getAmountField = (page) => page.getByRole('textbox', { name: 'Amount' });
 
 export const getConfirmButton = (page) => page.getByRole('button', { name: /^Confirm/ });
-
-export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 export async function scanCode(page, payload) {
   await openTab(page, 'Scan');
