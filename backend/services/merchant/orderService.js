@@ -19,7 +19,6 @@ function mergeRecentProducts(lines, recentProducts) {
 }
 
 export function createOrder(context, { pointId, lines, amount }) {
-  const id = createVirtualAccountNumber(context, 'order');
   const total = amount ?? calculateOrderTotal(lines);
   return context.store.runTransaction(async (transaction) => {
     const point = requireActivePoint(await getOwnedPoint(context, transaction, pointId));
@@ -27,6 +26,7 @@ export function createOrder(context, { pointId, lines, amount }) {
       lastOrderNumber: ((till?.lastOrderNumber ?? 0) % MAX_ORDER_NUMBER) + 1,
       recentProducts: mergeRecentProducts(lines ?? [], till?.recentProducts ?? []),
     }));
+    const id = createVirtualAccountNumber(context, 'order');
     const createdAt = context.clock.now();
     const order = {
       ownerId: point.ownerId,
