@@ -37,7 +37,7 @@ export function Dialog({ title, message, confirmLabel, cancelLabel, isDestructiv
         />
         <Button
           variant="secondary"
-          label={cancelLabel ?? t('actions.cancel')}
+          label={cancelLabel ?? t('actions.dismiss')}
           onPress={() => onAnswer(false)}
         />
       </Animated.View>

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     ...columnStyle,
     ...shadows.floating,
     flexDirection: 'row',
+    maxWidth: sizes.column - 2 * spacing.lg,
     height: sizes.tabBar,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,

@@ -7,6 +7,8 @@ import { CardFace } from './CardFace.js';
 
 const FULL_SIZE = 320;
 const COMPACT_SIZE = 176;
+// The header, texts, banner and footer around the illustration on the card reader.
+const RESERVED_HEIGHT = 450;
 
 function TouchIllustration({ size }) {
   const progress = useAnimatedProgress({ durationMs: 1800, isLooping: true });
@@ -29,7 +31,7 @@ export function TouchPrompt({ title, message, isCompact = false, children }) {
   const size = Math.min(
     isCompact ? COMPACT_SIZE : FULL_SIZE,
     width - 2 * spacing.lg,
-    height * 0.38,
+    Math.max(COMPACT_SIZE, height - RESERVED_HEIGHT),
   );
   return (
     <View style={[styles.centered, styles.frame, !isCompact && styles.grow]}>
