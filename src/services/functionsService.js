@@ -1,10 +1,9 @@
 import { signOut } from 'firebase/auth';
 import { httpsCallableFromURL } from 'firebase/functions';
 import { getFirebase } from './firebase.js';
-import { runRemoteCall } from './serviceError.js';
+import { isSessionEndingError, runRemoteCall } from './serviceError.js';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
-const SESSION_ENDING_CODES = ['deviceNotRegistered', 'accountClosed'];
 
 /** Calls a Cloud Function. An answer that the device or the account is gone also signs out. */
 export async function callFunction(name, data = {}, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
@@ -18,8 +17,7 @@ export async function callFunction(name, data = {}, { timeoutMs = DEFAULT_TIMEOU
       return (await call(data)).data;
     });
   } catch (error) {
-    if (SESSION_ENDING_CODES.includes(error.code) && auth.currentUser === caller)
-      await signOut(auth);
+    if (isSessionEndingError(error) && auth.currentUser === caller) await signOut(auth);
     throw error;
   }
 }

@@ -13,6 +13,8 @@ const ERROR_CODE_BY_SDK_CODE = {
   'not-found': 'notFound',
 };
 
+const SESSION_ENDING_CODES = ['deviceNotRegistered', 'accountClosed'];
+
 /** What every service rejects with. `code` is a server's code, `noConnection` or `unexpected`. */
 export class ServiceError extends Error {
   constructor(code, { details = {}, cause } = {}) {
@@ -26,6 +28,11 @@ export class ServiceError extends Error {
 /** Whether the server refused the call. After any other error, its outcome is unknown. */
 export function isRefusal(error) {
   return error instanceof ServiceError && !['noConnection', 'unexpected'].includes(error.code);
+}
+
+/** Whether the server answered that the caller's device or account is gone. */
+export function isSessionEndingError(error) {
+  return SESSION_ENDING_CODES.includes(error.code);
 }
 
 function convertError(cause) {

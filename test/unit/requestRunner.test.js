@@ -147,6 +147,16 @@ test('a cancellation that comes too late reports the payment', async () => {
   assert.deepEqual(answer, SUCCEEDED);
 });
 
+test('keeps checking while the token is rejected, and reports the payment', async () => {
+  const createResponses = () => [new ServiceError('unauthenticated'), SUCCEEDED];
+  const { answer } = await runPayment({
+    pay: [NO_CONNECTION],
+    getRequestStatus: createResponses(),
+    cancelRequest: createResponses(),
+  });
+  assert.deepEqual(answer, SUCCEEDED);
+});
+
 test('keeps the id for the next sign-in if the device is revoked while checking', async () => {
   const errors = [new ServiceError('deviceNotRegistered')];
   const { error, server } = await runPayment({

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { calculateFee } from '@tich/domain/fees';
 import { maskAccountNumber } from '@tich/domain/text';
@@ -11,6 +11,7 @@ import { OrderLines } from '../../components/OrderLines.js';
 import { Sheet } from '../../components/Sheet.js';
 import { StatusPill } from '../../components/StatusPill.js';
 import { CATEGORY_ICONS } from '../../constants/icons.js';
+import { RequestPromptContext } from '../../context/RequestPromptContext.js';
 import { useAdapters } from '../../hooks/useAdapters.js';
 import { useAuthorizedRequest } from '../../hooks/useAuthorizedRequest.js';
 import { useCallableMutation } from '../../hooks/useCallableMutation.js';
@@ -26,6 +27,8 @@ export function PaymentRequestSheet({ paymentRequest, remainingSeconds, onHandle
   const { feedback } = useAdapters();
   const { showError } = useToast();
   const { submit, isSubmitting } = useAuthorizedRequest('approvePaymentRequest');
+  // An approval would replace another request's prompt, such as "Checking status", before its answer.
+  const isOtherRequestRunning = useContext(RequestPromptContext) !== null && !isSubmitting;
   const decline = useCallableMutation('declinePaymentRequest', { onError: showError });
   const { id: paymentRequestId, amount, point, lines, cardLast4 } = paymentRequest;
   const fee = calculateFee(amount, 'payment');
@@ -65,7 +68,7 @@ export function PaymentRequestSheet({ paymentRequest, remainingSeconds, onHandle
 
   return (
     <Sheet
-      isVisible
+      isVisible={!isOtherRequestRunning}
       title={t('approval.title')}
       onClose={isSubmitting ? undefined : handleDecline}
       footer={footer}

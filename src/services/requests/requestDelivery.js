@@ -1,5 +1,5 @@
 import { waitForDuration } from '../../utils/waitForDuration.js';
-import { isRefusal } from '../serviceError.js';
+import { isRefusal, isSessionEndingError } from '../serviceError.js';
 
 export const CHECKING_DELAY_MS = 10_000;
 const POLL_INTERVAL_MS = 1_000;
@@ -15,12 +15,15 @@ export function createRefusedAnswer({ code, details }) {
   return { state: 'refused', refusal: { ...details, code } };
 }
 
-/** Calls `getRequestStatus` or `cancelRequest`. Resolves to null if the server gave no answer. */
+/**
+ * Calls `getRequestStatus` or `cancelRequest`, and resolves to null if the state is still unknown.
+ * It rejects only when the session ends, since the user could otherwise confirm a second time.
+ */
 async function askServer(callFunction, name, clientRequestId) {
   try {
     return await callFunction(name, { clientRequestId }, { timeoutMs: STATUS_TIMEOUT_MS });
   } catch (error) {
-    if (isRefusal(error)) throw error;
+    if (isSessionEndingError(error)) throw error;
     return null;
   }
 }
