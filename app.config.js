@@ -3,9 +3,11 @@ import { PERMISSION_TEXTS } from './src/i18n/permissionTexts.js';
 
 const APPLICATION_ID = 'vn.tich.wallet';
 
-// Libraries and Expo's template declare these, and Tích uses none of them.
+// Libraries and Expo's template declare these, and Tích uses none of them. DETECT_SCREEN_CAPTURE
+// must stay: from Android 14, expo-screen-capture registers a callback at start-up that requires it.
 const BLOCKED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -12,6 +12,7 @@ import { locationAdapter } from './src/adapters/locationAdapter.js';
 import { createNfcAdapter } from './src/adapters/nfcAdapter.js';
 import { mapsAdapter } from './src/adapters/mapsAdapter.js';
 import { scannerAdapter } from './src/adapters/scannerAdapter.js';
+import { screenCaptureAdapter } from './src/adapters/screenCaptureAdapter.js';
 import { sharingAdapter } from './src/adapters/sharingAdapter.js';
 import { loadConfig } from './src/config/loadConfig.js';
 import { nativeAuthPersistence } from './src/services/authPersistence.js';
@@ -31,6 +32,7 @@ const adapters = {
   maps: mapsAdapter,
   nfc: createNfcAdapter(),
   scanner: scannerAdapter,
+  screenCapture: screenCaptureAdapter,
   sharing: sharingAdapter,
 };
 

@@ -7,6 +7,7 @@ import { createLocationStandIn } from './standIns/locationStandIn.js';
 import { createMapsStandIn } from './standIns/mapsStandIn.js';
 import { createNfcStandIn } from './standIns/nfcStandIn.js';
 import { createScannerStandIn } from './standIns/scannerStandIn.js';
+import { createScreenCaptureStandIn } from './standIns/screenCaptureStandIn.js';
 import { createSharingStandIn } from './standIns/sharingStandIn.js';
 
 /** The counterpart of the `adapters` in the production entry. */
@@ -22,6 +23,7 @@ export function createDevAdapters(config) {
     maps: createMapsStandIn(),
     nfc: createNfcStandIn(),
     scanner: createScannerStandIn(),
+    screenCapture: createScreenCaptureStandIn(),
     sharing: createSharingStandIn(),
   };
 }

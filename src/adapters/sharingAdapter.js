@@ -6,13 +6,20 @@ import { createImagePage } from '../utils/printPage.js';
 // iOS rejects with this code when the user closes the print window.
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
 
+const getOutputDirectory = () => new Directory(Paths.cache, 'shared');
+
+async function removeSharedFiles() {
+  const outputDirectory = getOutputDirectory();
+  if (outputDirectory.exists) outputDirectory.delete();
+}
+
 /**
  * The receiving app may read the file after the share sheet closes, so each share removes the
  * previous file and keeps its own.
  */
 async function shareContent({ fileName, mimeType, content, encoding }) {
-  const outputDirectory = new Directory(Paths.cache, 'shared');
-  if (outputDirectory.exists) outputDirectory.delete();
+  await removeSharedFiles();
+  const outputDirectory = getOutputDirectory();
   outputDirectory.create();
   const file = new File(outputDirectory, fileName);
   file.write(content, { encoding });
@@ -26,6 +33,8 @@ export const sharingAdapter = {
 
   shareImage: ({ fileName, base64 }) =>
     shareContent({ fileName, mimeType: 'image/png', content: base64, encoding: 'base64' }),
+
+  removeSharedFiles,
 
   async printImage({ base64 }) {
     try {

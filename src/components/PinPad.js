@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../constants/theme.js';
+import { useAdapters } from '../hooks/useAdapters.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
@@ -25,10 +26,13 @@ function PinDots({ filledCount }) {
 /** Collects six digits without the system keyboard, passes them to `onComplete` and clears. */
 export function PinPad({ onComplete, error, isBusy = false }) {
   const { t } = useTranslation();
+  const { screenCapture } = useAdapters();
   // A ref, so that two presses within one render both count.
   const pinRef = useRef('');
   const [digitCount, setDigitCount] = useState(0);
   useAnnouncement(!isBusy && error);
+  // A recording would show which keys are pressed.
+  useEffect(() => screenCapture.blockCapture(), [screenCapture]);
 
   const updatePin = (pin) => {
     pinRef.current = pin.length === PIN_LENGTH ? '' : pin;

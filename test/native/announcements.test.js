@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { screenCaptureAdapter } from '../../src/adapters/screenCaptureAdapter.js';
 import { Banner } from '../../src/components/Banner.js';
 import { OutcomeHeader } from '../../src/components/OutcomeHeader.js';
 import { PinPad } from '../../src/components/PinPad.js';
@@ -30,7 +31,9 @@ test('a refused check-in is announced with the name and the reason', async () =>
 });
 
 test('the same PIN error is announced after each attempt', async () => {
-  const { replaceElement } = await renderScreen(<PinPad error="Wrong PIN" />);
+  const { replaceElement } = await renderScreen(<PinPad error="Wrong PIN" />, {
+    screenCapture: screenCaptureAdapter,
+  });
   replaceElement(<PinPad error="Wrong PIN" isBusy />);
   replaceElement(<PinPad error="Wrong PIN" />);
   expect(listAnnouncements()).toEqual(['Wrong PIN', 'Wrong PIN']);

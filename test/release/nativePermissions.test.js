@@ -40,6 +40,7 @@ test('Android declares only the permissions that Tích uses', () => {
     'ACCESS_NETWORK_STATE',
     'ACCESS_WIFI_STATE',
     'CAMERA',
+    'DETECT_SCREEN_CAPTURE',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'NFC',

@@ -13,7 +13,7 @@ function printPage(html) {
   document.body.append(frame);
 }
 
-/** A browser has no share sheet for local files, so it downloads them. */
+/** A browser has no share sheet for local files, so it downloads them and keeps no copy. */
 export function createSharingStandIn() {
   return {
     shareFile: async ({ fileName, mimeType, text }) =>
@@ -21,5 +21,6 @@ export function createSharingStandIn() {
     shareImage: async ({ fileName, base64 }) =>
       downloadFile(fileName, `data:image/png;base64,${base64}`),
     printImage: async ({ base64 }) => printPage(createImagePage(base64)),
+    removeSharedFiles: async () => {},
   };
 }

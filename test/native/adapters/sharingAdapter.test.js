@@ -37,6 +37,13 @@ test('shares an image as decoded bytes', async () => {
   });
 });
 
+test('removes the directory of shared files', async () => {
+  Directory.prototype.delete.mockClear();
+  await sharingAdapter.removeSharedFiles();
+  const deletedUris = Directory.prototype.delete.mock.contexts.map(({ uri }) => uri);
+  expect(deletedUris).toEqual(['file:///cache/shared']);
+});
+
 test('treats a closed print window as no error, and reports a failed job', async () => {
   Print.printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
   await sharingAdapter.printImage({ base64: 'AAEC' });

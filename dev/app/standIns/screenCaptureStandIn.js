@@ -1,0 +1,4 @@
+/** A browser cannot block screenshots or recordings. */
+export function createScreenCaptureStandIn() {
+  return { blockCapture: () => () => {} };
+}
