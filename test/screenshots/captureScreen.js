@@ -25,12 +25,12 @@ export async function saveScreenshot(page, baseName, style) {
 export async function captureScreen(page, name, { languages = ['en', 'vi'], height } = {}) {
   const initialViewport = page.viewportSize();
   const initialLanguage = await page.getLanguage();
-  // A toast keeps the language in which it was raised, so the other language's images omit it.
+  // The specs raise toasts in English, and a toast keeps its text, so Vietnamese images omit it.
   const saveVariant = (language, suffix) =>
     saveScreenshot(
       page,
       `${name}.${language}-${suffix}`,
-      language === initialLanguage ? undefined : HIDDEN_TOAST_STYLE,
+      language === 'en' ? undefined : HIDDEN_TOAST_STYLE,
     );
 
   for (const language of languages) {
