@@ -46,7 +46,7 @@ export function ModalityRow({ modality, templates, canEnroll, onEnroll, onOpen }
     <ListRow
       {...rowProps}
       subtitle={t('section.addedOn', { createdAt })}
-      trailing={pills}
+      pill={pills}
       onPress={onOpen}
     />
   );
