@@ -1,10 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { transactionsByTypesQuery } from '@tich/domain/queries/banking';
-import { useLiveQuery } from './useLiveQuery.js';
+import { getPage } from '../services/firestoreService.js';
 import { useSession } from './useSession.js';
 
 const SEARCHED_PAYMENT_COUNT = 100;
 
-function selectLatestPerPayee(transactions) {
+function selectLatestPerPayee({ items: transactions }) {
   const paymentByPayee = new Map();
   for (const payment of transactions) {
     const { repeatTarget, status, counterparty, counterpartyDetail } = payment;
@@ -17,12 +18,12 @@ function selectLatestPerPayee(transactions) {
   return [...paymentByPayee.values()];
 }
 
-/** Watches the latest payment to each payee that can be paid again, newest first. */
+/** Reads the latest payment to each payee that can be paid again, newest first. */
 export function useRecentPayees() {
-  const { user } = useSession();
-  return useLiveQuery(
-    transactionsByTypesQuery,
-    { ownerId: user.id, types: ['payment', 'transfer'] },
-    { limit: SEARCHED_PAYMENT_COUNT, select: selectLatestPerPayee },
-  );
+  const values = { ownerId: useSession().user.id, types: ['payment', 'transfer'] };
+  return useQuery({
+    queryKey: ['recentPayees', values],
+    queryFn: () => getPage(transactionsByTypesQuery, values, { limit: SEARCHED_PAYMENT_COUNT }),
+    select: selectLatestPerPayee,
+  });
 }
