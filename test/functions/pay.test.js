@@ -119,7 +119,7 @@ test('refuses each kind of bad input with its own code and moves no money', asyn
       'unsupportedCode',
     ],
     [{ target: { type: 'code', payload: '0'.repeat(2_049) } }, 'unsupportedCode'],
-    [{ note: 'x'.repeat(100_000) }, 'inputTooLarge'],
+    [{ note: 'x'.repeat(4_000_000) }, 'inputTooLarge'],
   ]) {
     await assertRefused(payer.sendRequest('pay', { ...params, ...changes }), expectedCode);
   }

@@ -5,7 +5,7 @@ const BANK_FAULT_PROBABILITY = 0.3;
 
 /** Mostly an affordable amount, and sometimes one that no wallet of the run can cover. */
 export function chooseAmount({ chooser }) {
-  return chooser.chooseBoolean(0.05)
+  return chooser.chooseBoolean(0.15)
     ? chooser.chooseInteger(400_000_000, 500_000_000)
     : chooseSmallAmount({ chooser });
 }
