@@ -59,3 +59,14 @@ test('names a scheme that the bank has no route to', async ({ backend, openApp }
   });
   await expect(page.getByText(/Pix.*cannot be paid yet/)).toBeVisible();
 });
+
+test('keeps the typed amount for a second try after a refusal', async ({ backend, openApp }) => {
+  const { page } = await scanShopCode({ backend, openApp }, 'paynow', {
+    behavior: { transfer: 'refusing' },
+  });
+  const amountField = page.getByRole('textbox', { name: 'Amount in Singapore dollars' });
+  await amountField.pressSequentially('12.5');
+  await page.getByRole('button', { name: /^Confirm \d/ }).click();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(amountField).toHaveValue('12.50');
+});

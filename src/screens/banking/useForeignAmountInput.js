@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { CURRENCIES, parseDecimal } from '@tich/domain/qr/currencies';
 import { useState } from 'react';
 import { useLanguage } from '../../hooks/useLanguage.js';
@@ -13,7 +14,10 @@ const MAX_TEXT_LENGTH = 14;
 export function useForeignAmountInput({ currency, fixedForeignAmount }) {
   const { language } = useLanguage();
   const { decimals } = CURRENCIES[currency];
-  const [typedText, setTypedText] = useState('');
+  const { foreignAmount: retriedAmount } = useRoute().params;
+  const [typedText, setTypedText] = useState(
+    retriedAmount ? convertToDecimalText(retriedAmount, decimals) : '',
+  );
   const decimalText = fixedForeignAmount
     ? convertToDecimalText(fixedForeignAmount, decimals)
     : typedText;

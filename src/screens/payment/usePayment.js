@@ -42,8 +42,8 @@ export function usePayment() {
       ),
 
     /** Leaves only the tabs below the result, so that Back never returns to a Confirm button. */
-    showResult(answer, { amount, note }, payee) {
-      const retryParams = { ...routeParams, walletId: wallet.id, amount, note };
+    showResult(answer, { target: { foreignAmount }, amount, note }, payee) {
+      const retryParams = { ...routeParams, walletId: wallet.id, amount, foreignAmount, note };
       openAboveTabs(navigation, 'PaymentResult', { answer, payeeName: payee.name, retryParams });
     },
   };
