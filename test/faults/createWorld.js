@@ -6,7 +6,12 @@ import { linkBankAccount } from '../../dev/client/linkBankAccount.js';
 
 const OPENING_BALANCE = 2_000_000;
 
-const createMany = (length, create) => Promise.all(Array.from({ length }, create));
+// One at a time: in the emulator, concurrent transactions that query `wallets` and add to it abort.
+async function createMany(count, create) {
+  const items = [];
+  while (items.length < count) items.push(await create());
+  return items;
+}
 
 /** Creates the people and points of a run. `scale` multiplies the number of people. */
 export async function createWorld(backend, scale) {

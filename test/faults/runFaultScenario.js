@@ -68,6 +68,7 @@ async function runOperations(shared, { seeds, workerCount }) {
       if (seeds.length % OPERATIONS_PER_BACKGROUND_RUN === 0) {
         backgroundWork ??= runBackgroundWork(shared.backend).then(() => (backgroundWork = null));
       }
+      if (seeds.length % 1_000 === 0) console.log(`${seeds.length} operations remain`);
       await runOperation(shared, createChooser(seeds.pop()));
     }
   }
