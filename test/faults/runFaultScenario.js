@@ -9,6 +9,7 @@ import * as cardOperations from './operations/cardOperations.js';
 import * as checkInOperations from './operations/checkInOperations.js';
 import * as paymentOperations from './operations/paymentOperations.js';
 
+const GRPC_ABORTED = 10;
 const WORKERS_PER_SCALE = 6;
 const OPERATIONS_PER_BACKGROUND_RUN = 40;
 const JOB_NAMES = ['settleBankTransfers', 'collectReceivables', 'expireOrders'];
@@ -45,7 +46,8 @@ async function runBackgroundWork({ bank, runJob }) {
   await bank.runPendingTasks();
   for (const name of JOB_NAMES) {
     await runJob(name).catch((error) => {
-      if (!(error instanceof InjectedFault)) throw error;
+      // An aborted job runs again on its schedule.
+      if (!(error instanceof InjectedFault) && error.code !== GRPC_ABORTED) throw error;
     });
   }
 }
