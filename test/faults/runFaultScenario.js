@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tich/domain/time';
+import { GRPC_ABORTED } from '../../backend/store/transaction.js';
 import { startTestBackend } from '../support/startTestBackend.js';
 import { checkFinalState } from './checkFinalState.js';
 import { createChooser } from './createChooser.js';
@@ -9,7 +10,6 @@ import * as cardOperations from './operations/cardOperations.js';
 import * as checkInOperations from './operations/checkInOperations.js';
 import * as paymentOperations from './operations/paymentOperations.js';
 
-const GRPC_ABORTED = 10;
 const WORKERS_PER_SCALE = 6;
 const OPERATIONS_PER_BACKGROUND_RUN = 40;
 const JOB_NAMES = ['settleBankTransfers', 'collectReceivables', 'expireOrders'];
